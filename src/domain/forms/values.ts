@@ -1,0 +1,63 @@
+import type { BottleKind, BottleStatus, BuyAgain } from '../records/bottle';
+import type { Perfume, TimeOfDay } from '../records/perfume';
+import type { ClockTime, Day } from '../time/stamp';
+
+// What each form holds while it is open. Typed fields stay text until Save.
+
+export type PerfumeValues = Omit<
+  Perfume,
+  'id' | 'createdAt' | 'updatedAt' | 'brand' | 'perfumer' | 'memory'
+> & { brand: string; perfumer: string; memory: string } & {
+  [Field in ChipField as `${Field}Text`]: string;
+};
+
+/** Each has a `…Text` field beside it, for the chip that is still being typed. */
+export type ChipField =
+  'topNotes' | 'middleNotes' | 'baseNotes' | 'scentTypes' | 'scenes';
+
+export interface BottleValues {
+  perfumeId: string;
+  kind: BottleKind;
+  sizeMl: string;
+  remainingPct: string;
+  status: BottleStatus;
+  acquiredOn?: Day;
+  openedOn?: Day;
+  emptiedOn?: Day;
+  price: string;
+  currency: string;
+  source: string;
+  buyAgain?: BuyAgain;
+  finalNote: string;
+  markOwned: boolean;
+}
+
+export interface WearValues {
+  perfumeId?: string;
+  /** Set once the user picks one. Until then the rules choose. */
+  bottleId?: string;
+  day: Day;
+  time: ClockTime;
+  /** Set once the user picks one. Until then it follows the clock. */
+  timeOfDay?: TimeOfDay;
+  scene: string;
+  sprays: string;
+  note: string;
+  lastDrop: boolean;
+}
+
+export type FormErrors<Values> = Partial<Record<keyof Values, string>>;
+
+/** A form as it was opened and as it is now. Save applies the difference. */
+export interface FormState<Values> {
+  initial: Values;
+  values: Values;
+}
+
+export const changedFields = <Values extends object>({
+  initial,
+  values,
+}: FormState<Values>): (keyof Values)[] =>
+  (Object.keys({ ...initial, ...values }) as (keyof Values)[]).filter(
+    field => JSON.stringify(initial[field]) !== JSON.stringify(values[field]),
+  );
