@@ -1,0 +1,3 @@
+export function BottleEditorScreen() {
+  return null;
+}

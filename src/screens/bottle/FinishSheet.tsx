@@ -1,0 +1,3 @@
+export function FinishSheet() {
+  return null;
+}

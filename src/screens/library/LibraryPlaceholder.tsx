@@ -1,0 +1,3 @@
+export function LibraryPlaceholder() {
+  return null;
+}

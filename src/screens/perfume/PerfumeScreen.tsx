@@ -1,0 +1,3 @@
+export function PerfumeScreen() {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const assistantSlice = createSlice({
+  name: 'assistant',
+  initialState: { provider: { endpoint: '', model: '' }, aiKeyPresent: false },
+  reducers: {},
+});

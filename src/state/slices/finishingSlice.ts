@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const finishingSlice = createSlice({
+  name: 'finishing',
+  initialState: {},
+  reducers: {},
+});

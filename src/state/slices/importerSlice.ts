@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const importerSlice = createSlice({
+  name: 'importer',
+  initialState: {},
+  reducers: {},
+});

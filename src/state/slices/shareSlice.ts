@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const shareSlice = createSlice({
+  name: 'share',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const shelfSlice = createSlice({
+  name: 'shelf',
+  initialState: {},
+  reducers: {},
+});

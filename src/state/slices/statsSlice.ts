@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const statsSlice = createSlice({
+  name: 'stats',
+  initialState: {},
+  reducers: {},
+});

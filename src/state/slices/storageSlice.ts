@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const storageSlice = createSlice({
+  name: 'storage',
+  initialState: {},
+  reducers: {},
+});

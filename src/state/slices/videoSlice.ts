@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const videoSlice = createSlice({
+  name: 'video',
+  initialState: {},
+  reducers: {},
+});

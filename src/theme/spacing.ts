@@ -1,0 +1,11 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = {
+  sm: 8,
+  control: 12,
+  card: 16,
+  sheet: 24,
+  pill: 999,
+} as const;
+
+export const TOUCH_TARGET = 48;
