@@ -1,7 +1,12 @@
 import type { Perfume } from '../records/perfume';
 
 /** What an assistant may say of a perfume. Opinions stay the user's own. */
-export type ImportDraft = Omit<
+export type PerfumeFacts = Omit<
   Perfume,
   'id' | 'rating' | 'ownership' | 'memory' | 'createdAt' | 'updatedAt'
-> & { sourceText: string; warnings: string[] };
+>;
+
+export interface ImportDraft extends PerfumeFacts {
+  sourceText: string;
+  warnings: string[];
+}
