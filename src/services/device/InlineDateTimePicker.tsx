@@ -1,0 +1,32 @@
+import SystemPicker from '@react-native-community/datetimepicker';
+import { StyleSheet } from 'react-native';
+import { useColors, useScheme } from '../../theme/useTheme';
+import type { DateTimePickerProps } from '../views';
+
+/** The picker of iOS, which takes its clock and first weekday from the region by itself. */
+export function InlineDateTimePicker({
+  mode,
+  label,
+  value,
+  maximumDate,
+  onChange,
+}: DateTimePickerProps) {
+  const scheme = useScheme();
+  const colors = useColors();
+
+  return (
+    <SystemPicker
+      accessibilityLabel={label}
+      mode={mode}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      value={value}
+      maximumDate={maximumDate}
+      themeVariant={scheme}
+      accentColor={colors.primary}
+      onValueChange={(_event, picked) => onChange(picked)}
+      style={styles.picker}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
