@@ -1,5 +1,6 @@
 import type { BottleKind, BottleStatus, BuyAgain } from '../records/bottle';
-import type { Perfume, TimeOfDay } from '../records/perfume';
+import type { Ownership, Perfume, TimeOfDay } from '../records/perfume';
+import { changesBetween } from '../records/revise';
 import type { ClockTime, Day } from '../time/stamp';
 
 // What each form holds while it is open. Typed fields stay text until Save.
@@ -32,6 +33,24 @@ export interface BottleValues {
   markOwned: boolean;
 }
 
+/** With no `perfumeId`, the perfume is created from the next three fields. */
+export interface PastEmptyValues extends Pick<
+  BottleValues,
+  'kind' | 'sizeMl' | 'emptiedOn'
+> {
+  perfumeId?: string;
+  name: string;
+  brand: string;
+  ownership?: Ownership;
+}
+
+export interface FinishValues extends Pick<
+  BottleValues,
+  'emptiedOn' | 'buyAgain' | 'finalNote'
+> {
+  openBackup: boolean;
+}
+
 export interface WearValues {
   perfumeId?: string;
   /** Set once the user picks one. Until then the rules choose. */
@@ -58,6 +77,4 @@ export const changedFields = <Values extends object>({
   initial,
   values,
 }: FormState<Values>): (keyof Values)[] =>
-  (Object.keys({ ...initial, ...values }) as (keyof Values)[]).filter(
-    field => JSON.stringify(initial[field]) !== JSON.stringify(values[field]),
-  );
+  Object.keys(changesBetween(initial, values)) as (keyof Values)[];

@@ -1,0 +1,105 @@
+import { FUTURE_DATE } from '../bottles/dates';
+import type { Journal } from '../journal/journal';
+import { findPerfume, findWear } from '../journal/lookups';
+import { numberText, readNumber } from '../money/typedNumber';
+import { revise } from '../records/revise';
+import { wearSchema, type Wear } from '../records/wear';
+import {
+  clockTimeOf,
+  compareStamps,
+  dayOf,
+  stampAt,
+  type Stamp,
+} from '../time/stamp';
+import { movedTo, suggestedTimeOfDay } from '../wears/wearTime';
+import {
+  checkRecord,
+  editsIn,
+  NO_PERFUME,
+  unlessBlank,
+  type Checked,
+  type Target,
+} from './check';
+import type { FormErrors, FormState, WearValues } from './values';
+import { wearSource } from './wearSource';
+
+/** The form for a saved wear, or for a new one: `{ wornAt: now }`. */
+export const wearValues = (
+  wear: Partial<Wear> & Pick<Wear, 'wornAt'>,
+): WearValues => ({
+  perfumeId: wear.perfumeId,
+  bottleId: wear.bottleId,
+  day: dayOf(wear.wornAt),
+  time: clockTimeOf(wear.wornAt),
+  timeOfDay: wear.timeOfDay,
+  scene: wear.scene ?? '',
+  sprays: numberText(wear.sprays),
+  note: wear.note ?? '',
+  lastDrop: false,
+});
+
+/** After a first tap on Save, the wear is filed under the form's new perfume. */
+export const savedWear = (
+  journal: Journal,
+  id: string,
+  { initial, values }: FormState<WearValues>,
+): Wear | undefined =>
+  findWear(journal, { id, perfumeId: initial.perfumeId ?? '' }) ??
+  findWear(journal, { id, perfumeId: values.perfumeId ?? '' });
+
+const readSprays = (text: string) =>
+  readNumber(text, { advice: 'Enter a number of sprays, or leave it blank.' });
+
+const readFields = (values: WearValues) => ({
+  perfumeId: values.perfumeId ?? '',
+  timeOfDay: values.timeOfDay ?? suggestedTimeOfDay(values.time),
+  scene: unlessBlank(values.scene),
+  sprays: readSprays(values.sprays).value,
+  note: unlessBlank(values.note),
+});
+
+function readWornAt(
+  { initial, values: { day, time } }: FormState<WearValues>,
+  { saved, at }: Target<Wear>,
+): Stamp {
+  const untouched = day === initial.day && time === initial.time;
+  if (saved) {
+    return untouched ? saved.wornAt : movedTo(saved.wornAt, day, time);
+  }
+  return untouched && day === dayOf(at) ? at : stampAt(day, time);
+}
+
+export function checkWear(
+  journal: Journal,
+  form: FormState<WearValues>,
+  target: Target<Wear>,
+): Checked<WearValues, Wear> {
+  const { values } = form;
+  const { id, saved, at } = target;
+  const wornAt = readWornAt(form, target);
+  const bottleId = wearSource(journal, values, saved, dayOf(at)).bottle?.id;
+  const wear: Wear = saved
+    ? revise(saved, { ...editsIn(form, readFields), wornAt, bottleId }, at)
+    : {
+        id,
+        ...readFields({ ...values, time: clockTimeOf(wornAt) }),
+        wornAt,
+        bottleId,
+        updatedAt: at,
+      };
+
+  const errors: FormErrors<WearValues> = {
+    sprays: readSprays(values.sprays).error,
+  };
+  if (!findPerfume(journal, wear.perfumeId)) {
+    errors.perfumeId = NO_PERFUME;
+  }
+  if (wornAt !== saved?.wornAt && compareStamps(wornAt, at) > 0) {
+    if (values.day > dayOf(at)) {
+      errors.day = FUTURE_DATE;
+    } else {
+      errors.time = 'Choose a time that is not in the future.';
+    }
+  }
+  return checkRecord(wearSchema, wear, errors);
+}
