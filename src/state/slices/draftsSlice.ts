@@ -6,6 +6,13 @@ import type {
   PerfumeValues,
   WearValues,
 } from '../../domain/forms/values';
+import {
+  bottleDeleted,
+  journalReplaced,
+  perfumeDeleted,
+  wearDeleted,
+  wearUndone,
+} from './journalSlice';
 
 export interface DraftValues {
   perfume: PerfumeValues;
@@ -32,6 +39,11 @@ type Drafts = Record<string, Draft>;
 
 const keyOf = ({ kind, id }: DraftRef): string => `${kind}:${id}`;
 
+const isAbout = (draft: Draft, perfumeId: string): boolean =>
+  draft.kind === 'perfume'
+    ? draft.id === perfumeId
+    : [draft.initial.perfumeId, draft.values.perfumeId].includes(perfumeId);
+
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {} as Drafts,
@@ -43,6 +55,23 @@ export const draftsSlice = createSlice({
       delete drafts[keyOf(payload)];
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(journalReplaced, () => ({}))
+      .addCase(perfumeDeleted, (drafts, { payload: perfumeId }) => {
+        Object.values(drafts)
+          .filter(draft => isAbout(draft, perfumeId))
+          .forEach(draft => delete drafts[keyOf(draft)]);
+      })
+      .addCase(bottleDeleted, (drafts, { payload }) => {
+        delete drafts[keyOf({ kind: 'bottle', id: payload.bottleId })];
+      })
+      .addCase(wearDeleted, (drafts, { payload }) => {
+        delete drafts[keyOf({ kind: 'wear', id: payload.id })];
+      })
+      .addCase(wearUndone, (drafts, { payload }) => {
+        delete drafts[keyOf({ kind: 'wear', id: payload.wear.id })];
+      }),
 });
 
 export const { draftChanged, draftClosed } = draftsSlice.actions;

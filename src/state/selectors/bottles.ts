@@ -1,0 +1,25 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { levelOf } from '../../domain/bottles/estimate';
+import { stockOf } from '../../domain/bottles/stock';
+import type { WearValues } from '../../domain/forms/values';
+import { wearSource } from '../../domain/forms/wearSource';
+import type { Bottle } from '../../domain/records/bottle';
+import type { Wear } from '../../domain/records/wear';
+import { selectToday } from '../slices/todaySlice';
+import type { RootState } from '../store';
+
+export const selectLevel = (state: RootState, bottle: Bottle) =>
+  levelOf(state.journal, bottle);
+
+export const selectStock = (state: RootState, perfumeId: string) =>
+  stockOf(state.journal, perfumeId);
+
+export const selectWearSource = createSelector(
+  [
+    (state: RootState) => state.journal,
+    (_: RootState, values: WearValues) => values,
+    (_: RootState, __: WearValues, saved: Wear | undefined) => saved,
+    (state: RootState) => selectToday(state),
+  ],
+  wearSource,
+);

@@ -1,0 +1,93 @@
+import { dateError } from '../../domain/bottles/dates';
+import { checkBottle } from '../../domain/forms/bottleForm';
+import { NO_PERFUME } from '../../domain/forms/check';
+import { checkPastEmpty } from '../../domain/forms/pastEmptyForm';
+import type {
+  BottleValues,
+  FormState,
+  PastEmptyValues,
+} from '../../domain/forms/values';
+import { offersToMarkOwned } from '../../domain/perfumes/warnings';
+import type { Bottle } from '../../domain/records/bottle';
+import { revise } from '../../domain/records/revise';
+import { dayOf } from '../../domain/time/stamp';
+import { newId, now } from '../fresh';
+import { selectBottle, selectPerfume } from '../selectors/records';
+import {
+  bottleDeleted,
+  bottleReopened,
+  bottleSaved,
+  levelUpdated,
+  partingChanged,
+  readingRemoved,
+} from '../slices/journalSlice';
+import type { AppThunk } from '../store';
+import { watchingBottle } from './finishing';
+import type { SaveThunk } from './saveThunk';
+
+export const saveBottle =
+  (id: string, form: FormState<BottleValues>): SaveThunk<BottleValues> =>
+  (dispatch, getState) => {
+    const at = now();
+    const saved = selectBottle(getState(), id);
+    const owner = selectPerfume(getState(), (saved ?? form.values).perfumeId);
+    const { record: bottle, errors } = checkBottle(form, { id, saved, at });
+    if (!owner) {
+      return { ...errors, perfumeId: NO_PERFUME };
+    }
+    if (bottle && bottle !== saved) {
+      const perfume =
+        !saved &&
+        form.values.markOwned &&
+        offersToMarkOwned(owner, bottle.status)
+          ? revise(owner, { ownership: 'owned' }, at)
+          : undefined;
+      dispatch(watchingBottle(id, bottleSaved({ bottle, perfume })));
+    }
+    return errors;
+  };
+
+export const savePastEmpty =
+  (id: string, values: PastEmptyValues): SaveThunk<PastEmptyValues> =>
+  (dispatch, getState) => {
+    const fresh = { bottleId: id, perfumeId: newId(), at: now() };
+    const { record, errors } = checkPastEmpty(
+      getState().journal,
+      values,
+      fresh,
+    );
+    // A second tap on Save must not create the perfume again.
+    if (record && !selectBottle(getState(), id)) {
+      dispatch(bottleSaved(record));
+    }
+    return errors;
+  };
+
+export const deleteBottle = (bottleId: string) =>
+  bottleDeleted({ bottleId, at: now() });
+
+export const updateLevel = (bottleId: string, pct: number): AppThunk =>
+  watchingBottle(bottleId, levelUpdated({ bottleId, pct, at: now() }));
+
+export const markEmpty = (bottleId: string) => updateLevel(bottleId, 0);
+
+export const removeReading = (bottleId: string, index: number) =>
+  readingRemoved({ bottleId, index, at: now() });
+
+export const reopenBottle = (bottleId: string) =>
+  bottleReopened({ bottleId, at: now() });
+
+/** Gives what is wrong with the date, or nothing once it is saved. */
+export const partWith =
+  (bottle: Bottle, parted: Bottle['parted']): AppThunk<string | undefined> =>
+  dispatch => {
+    const at = now();
+    const error = dateError({ ...bottle, parted }, 'partedOn', dayOf(at));
+    if (!error) {
+      dispatch(partingChanged({ bottleId: bottle.id, parted, at }));
+    }
+    return error;
+  };
+
+export const takeBack = (bottleId: string) =>
+  partingChanged({ bottleId, at: now() });
