@@ -1,4 +1,5 @@
-import { combineSlices } from '@reduxjs/toolkit';
+import { combineSlices, type Reducer } from '@reduxjs/toolkit';
+import { COLLECTIONS } from '../domain/journal/collections';
 import { assistantSlice } from './slices/assistantSlice';
 import { backupSlice } from './slices/backupSlice';
 import { calendarSlice } from './slices/calendarSlice';
@@ -14,7 +15,7 @@ import { storageSlice } from './slices/storageSlice';
 import { todaySlice } from './slices/todaySlice';
 import { videoSlice } from './slices/videoSlice';
 
-export const rootReducer = combineSlices(
+const slices = combineSlices(
   assistantSlice,
   backupSlice,
   calendarSlice,
@@ -30,3 +31,18 @@ export const rootReducer = combineSlices(
   todaySlice,
   videoSlice,
 );
+
+/** Also notes the day when records first change after an export, by whatever action. */
+export const rootReducer: Reducer<ReturnType<typeof slices>> = (
+  state,
+  action,
+) => {
+  const next = slices(state, action);
+  const isFirstChange =
+    state !== undefined &&
+    next.backup.unexportedSince === undefined &&
+    COLLECTIONS.some(name => next.journal[name] !== state.journal[name]);
+  return isFirstChange
+    ? { ...next, backup: { ...next.backup, unexportedSince: next.today } }
+    : next;
+};

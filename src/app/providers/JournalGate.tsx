@@ -1,5 +1,22 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
+import { AppState } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectLoadStatus } from '../../state/slices/storageSlice';
+import { loadJournal, saveNow } from '../../state/thunks/storage';
 
+/** Shows the app only once the stored journal has loaded. */
 export function JournalGate({ children }: PropsWithChildren) {
-  return children;
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectLoadStatus);
+
+  useEffect(() => {
+    dispatch(loadJournal());
+    // Saves wait on a timer, and Android pauses timers in the background.
+    const subscription = AppState.addEventListener('change', () =>
+      dispatch(saveNow()),
+    );
+    return () => subscription.remove();
+  }, [dispatch]);
+
+  return status === 'ready' ? children : null;
 }

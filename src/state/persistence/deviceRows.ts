@@ -1,0 +1,80 @@
+import { hashOf } from '../../domain/text/hash';
+import type { RootState } from '../store';
+import type { Rows } from './rows';
+
+// What is kept beside the journal, a row each. None of it enters a backup.
+
+export const DEVICE_SLICES = [
+  'assistant',
+  'backup',
+  'drafts',
+  'library',
+] as const;
+
+export type DeviceState = Pick<RootState, (typeof DEVICE_SLICES)[number]>;
+
+const valuesOf = (state: DeviceState) => ({
+  'device/aiKeyPresent': state.assistant.aiKeyPresent,
+  'device/aiProvider': state.assistant.provider,
+  'device/backup': state.backup,
+  'device/drafts': state.drafts,
+  'device/libraryDisplay': state.library.display,
+});
+
+type DeviceValues = ReturnType<typeof valuesOf>;
+
+const withValues = (state: DeviceState, values: DeviceValues): DeviceState => ({
+  assistant: {
+    ...state.assistant,
+    aiKeyPresent: values['device/aiKeyPresent'],
+    provider: values['device/aiProvider'],
+  },
+  backup: values['device/backup'],
+  drafts: values['device/drafts'],
+  library: { ...state.library, display: values['device/libraryDisplay'] },
+});
+
+export const DRAFTS_KEY: keyof DeviceValues = 'device/drafts';
+
+export const deviceKeysOf = (state: DeviceState): string[] =>
+  Object.keys(valuesOf(state));
+
+const checksumOf = (value: unknown): number => hashOf(JSON.stringify(value));
+
+export function encodeDeviceState(
+  before: DeviceState,
+  after: DeviceState,
+): Rows {
+  const old: Record<string, unknown> = valuesOf(before);
+  return new Map(
+    Object.entries(valuesOf(after))
+      .filter(([key, value]) => value !== old[key])
+      .map(([key, value]) => [
+        key,
+        JSON.stringify({ value, checksum: checksumOf(value) }),
+      ]),
+  );
+}
+
+function intactValueIn(text: string): unknown {
+  try {
+    const { value, checksum } = JSON.parse(text);
+    return checksum === checksumOf(value) ? value : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** A missing or damaged row leaves its value as it is in `initial`. */
+export function decodeDeviceState(
+  initial: DeviceState,
+  rows: Rows,
+): DeviceState {
+  const intact = [...rows]
+    .map(([key, text]) => [key, intactValueIn(text)])
+    .filter(([, value]) => value !== undefined);
+  return withValues(initial, {
+    ...valuesOf(initial),
+    ...Object.fromEntries(intact),
+  });
+}
