@@ -14,7 +14,7 @@ function perfumesIn(value: unknown): Fields[] {
   const { perfumes, ...own } = fieldsOf(value);
   const wrapped = perfumesIn(perfumes);
   if (wrapped.length > 0) {
-    return wrapped.length === 1 ? [{ ...own, ...wrapped[0] }] : wrapped;
+    return isJsonObject(perfumes) ? [{ ...own, ...wrapped[0] }] : wrapped;
   }
   return Object.keys(own).length > 0
     ? [own]

@@ -1,3 +1,5 @@
+import { checkDepth } from '../json/jsonError';
+
 export const FENCE = '```';
 
 const STRING = /"(?:[^"\\\r\n]|\\.)*"?/;
@@ -5,7 +7,7 @@ const STRING = /"(?:[^"\\\r\n]|\\.)*"?/;
 // Quotes that pair up inside a curly string are part of its text.
 const QUOTATION = /“[^“”„\r\n]*”|„[^“”„\r\n]*“|"(?![\s,:}\]])[^"“”\r\n]*"/;
 const CURLY_STRING = new RegExp(
-  `[“”„]((?:[^“”„"\\\\\\r\\n]|\\\\.|${QUOTATION.source})*)[“”"]`,
+  `[“”„]((?:[^“”„"\\\\\\r\\n]|\\\\.|${QUOTATION.source})*)([“”"]?)`,
 );
 
 const TRAILING_COMMA = /,(?=\s*[}\]])/;
@@ -25,8 +27,8 @@ const TOKEN = [
   FENCE,
 ].join('|');
 
-const straighten = (content: string): string =>
-  `"${content.replace(/\\.|"/g, part => (/["“”„]/.test(part) ? '\\"' : part))}"`;
+const escapeQuotes = (text: string): string =>
+  text.replace(/\\.|"/g, part => (/["“”„]/.test(part) ? '\\"' : part));
 
 /**
  * Reads from the bracket at `start` to its partner. Mends only what has one
@@ -43,21 +45,21 @@ export function tidyJson(
   let depth = 0;
 
   for (let match; (match = tokens.exec(text));) {
-    const [token, curlyContent, needless, earlyBrace] = match;
+    const [token, curlyText, closed, needless, earlyBrace] = match;
     json += text.slice(end, match.index);
     if (token === FENCE) {
       return { json, end: match.index };
     }
     end = tokens.lastIndex;
 
-    if (curlyContent !== undefined) {
-      json += straighten(curlyContent);
+    if (curlyText !== undefined) {
+      json += `"${escapeQuotes(curlyText)}${closed && '"'}`;
     } else {
       json += needless ? ' ' : token;
     }
 
     if (/^[{[]/.test(token)) {
-      depth++;
+      checkDepth(++depth);
     } else if (/^[}\]]/.test(token) && --depth <= 0 && !earlyBrace) {
       return { json, end };
     }

@@ -97,7 +97,7 @@ describe('guesses nothing', () => {
     ],
     ['{“top”: [“Fig” “Iris”]}', 'A comma is missing at line 1.'],
     [cutOff, 'The JSON is cut off at line 8.'],
-    [curly(cutOff), 'line 8.'],
+    [curly(cutOff), 'The JSON is cut off at line 8.'],
     [afterProse(cutOff), 'The JSON is cut off at line 11.'],
     [`{"name": "Fig"}\n${cutOff}`, 'The JSON is cut off at line 9.'],
     ['{"name": "Fig"},\n"brand": "Calanque"}', 'line 1.'],
