@@ -23,9 +23,10 @@ export const hostOf = (endpoint: string): string | undefined =>
 
 export const connectionSchema = z.object({
   endpoint: line(LIMITS.line)
-    .min(1, 'Choose a provider, or enter its address.')
-    .regex(/^https:\/\//i, 'The address must start with https://.')
-    .regex(ADDRESS, `Write the address like ${PROVIDER_ENDPOINTS.OpenAI}.`)
+    .regex(
+      ADDRESS,
+      `Use an HTTPS address, such as ${PROVIDER_ENDPOINTS.OpenAI}.`,
+    )
     .overwrite(address => address.replace(/(\/chat\/completions)?\/*$/, '')),
   model: line(LIMITS.line).min(1, 'Enter the name of a model.'),
   key: z
