@@ -14,8 +14,8 @@ export async function salvageStorage({
   storage,
   region,
 }: Services): Promise<JournalContents> {
-  const keys = (await storage.getAllKeys()).filter(isJournalKey).sort();
-  const rows = await readableRows(storage, keys);
+  const keys = await storage.getAllKeys().catch(() => []);
+  const rows = await readableRows(storage, keys.filter(isJournalKey).sort());
   const [header] = intactItemsIn(rows.get(HEADER_KEY) ?? '');
   const { settings } =
     headerSchema.safeParse(header).data ?? emptyJournal(region.currency);
