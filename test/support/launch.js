@@ -1,4 +1,5 @@
 import { storeJournal } from '../../src/state/persistence/overwrite';
+import { selectLoadStatus } from '../../src/state/slices/storageSlice';
 import { createStore } from '../../src/state/store';
 import { loadJournal } from '../../src/state/thunks/storage';
 import { memorySecrets, memoryStorage } from './memoryStorage';
@@ -23,4 +24,13 @@ export async function storageWith(journal) {
   const storage = memoryStorage();
   await storeJournal(storage, journal);
   return memoryStorage(storage.dump());
+}
+
+/** What the next launch would find. */
+export async function journalIn(storage) {
+  const state = (await launch(memoryStorage(storage.dump()))).getState();
+  if (selectLoadStatus(state) !== 'ready') {
+    throw new Error(`The journal did not load: ${selectLoadStatus(state)}`);
+  }
+  return state.journal;
 }

@@ -8,7 +8,11 @@ import { writeBackup } from '../../domain/backup/writeBackup';
 import { contentsOf } from '../../domain/journal/journal';
 import { dayOf } from '../../domain/time/stamp';
 import type { Documents } from '../../services/files';
-import { countContents, hasAny, type RecordCounts } from '../../domain/backup/counts';
+import {
+  countContents,
+  hasAny,
+  type RecordCounts,
+} from '../../domain/backup/counts';
 import { now } from '../fresh';
 import { salvageStorage } from '../persistence/salvageStorage';
 import { backupExported } from '../slices/backupSlice';
@@ -44,9 +48,14 @@ export const exportReadable =
   async (_dispatch, _getState, services) => {
     const contents = await salvageStorage(services);
     if (!hasAny(countContents(contents))) {
-      throw new BackupError('Nothing in the stored journal can be read just now.');
+      throw new BackupError(
+        'Nothing in the stored journal can be read just now.',
+      );
     }
-    return saveFile(services.documents, 'recovered', { exportedAt: now(), contents });
+    return saveFile(services.documents, 'recovered', {
+      exportedAt: now(),
+      contents,
+    });
   };
 
 export const pickBackup =
@@ -54,7 +63,9 @@ export const pickBackup =
   async (_dispatch, _getState, { documents }) => {
     const file = await documents.pick(MAX_BACKUP_MB * 1024 * 1024);
     if (file.outcome === 'tooLarge') {
-      throw new BackupError(`This file is over the limit of ${MAX_BACKUP_MB} MB.`);
+      throw new BackupError(
+        `This file is over the limit of ${MAX_BACKUP_MB} MB.`,
+      );
     }
     return file.outcome === 'picked' ? readBackup(file.text) : undefined;
   };
