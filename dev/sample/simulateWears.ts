@@ -5,7 +5,7 @@ import {
   type TimeOfDay,
 } from '../../src/domain/records/perfume';
 import type { Wear } from '../../src/domain/records/wear';
-import { seasonOf } from '../../src/domain/stats/season';
+import { northernSeasonOf } from '../../src/domain/stats/season';
 import { times } from './chance';
 import type { Use } from './plans';
 import { SCENES, WEAR_NOTES } from './words';
@@ -32,7 +32,7 @@ export function simulateWears(
 
   function likelyDay(): number {
     const daysAgo = world.between(until, from);
-    const season = seasonOf(world.stamp(daysAgo, '12:00'), 'northern');
+    const season = northernSeasonOf(world.stamp(daysAgo, '12:00'));
     return perfume.seasons.includes(season) || world.odds(0.3)
       ? daysAgo
       : likelyDay();

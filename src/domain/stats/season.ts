@@ -1,11 +1,23 @@
-import { SEASONS, type Season } from '../records/perfume';
+import type { Season } from '../records/perfume';
 import type { Hemisphere } from '../records/settings';
-import type { Month, Stamp } from '../time/stamp';
+import type { Stamp } from '../time/stamp';
 
-const FIRST_MONTH_OF_SPRING = { northern: 3, southern: 9 };
-
-export function seasonOf(when: Stamp | Month, hemisphere: Hemisphere): Season {
-  const month = Number(when.slice(5, 7));
-  const sinceSpring = (month + 12 - FIRST_MONTH_OF_SPRING[hemisphere]) % 12;
-  return SEASONS[Math.floor(sinceSpring / 3)] ?? 'spring';
+export function northernSeasonOf(stamp: Stamp): Season {
+  const month = stamp.slice(5, 7);
+  if (month < '03' || month === '12') {
+    return 'winter';
+  }
+  return month < '06' ? 'spring' : month < '09' ? 'summer' : 'autumn';
 }
+
+const OPPOSITE: Record<Season, Season> = {
+  spring: 'autumn',
+  summer: 'winter',
+  autumn: 'spring',
+  winter: 'summer',
+};
+
+export const meanwhileInTheNorth = (
+  season: Season,
+  hemisphere: Hemisphere,
+): Season => (hemisphere === 'northern' ? season : OPPOSITE[season]);
