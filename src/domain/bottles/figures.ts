@@ -55,6 +55,10 @@ const emptiesIn = oncePer((bucket: readonly Bottle[]) =>
   bucket.filter(({ status }) => status === 'empty'),
 );
 
+export const allEmpties = oncePer((bottles: Journal['bottles']) =>
+  Object.values(bottles).flatMap(emptiesIn),
+);
+
 /** 7 when six others were emptied in the same year, by that day. */
 export function placeAmongEmpties(
   journal: Journal,
@@ -62,11 +66,9 @@ export function placeAmongEmpties(
   day: Day,
 ): number {
   const newYear = `${yearOf(day)}-01-01`;
-  const earlier = Object.values(journal.bottles)
-    .flatMap(emptiesIn)
-    .filter(
-      ({ id, emptiedOn = '' }) =>
-        id !== bottleId && newYear <= emptiedOn && emptiedOn <= day,
-    );
+  const earlier = allEmpties(journal.bottles).filter(
+    ({ id, emptiedOn = '' }) =>
+      id !== bottleId && newYear <= emptiedOn && emptiedOn <= day,
+  );
   return earlier.length + 1;
 }

@@ -52,7 +52,8 @@ export function withLevel(
   at: Stamp,
   seenAt = at,
 ): Bottle {
-  if (pct === 0 && bottle.status === 'empty') {
+  // A bottle that left unfinished is never counted as emptied.
+  if (pct === 0 && (bottle.parted || bottle.status === 'empty')) {
     return bottle;
   }
   return withReadings(
@@ -84,7 +85,8 @@ export const reopened = (bottle: Bottle, at: Stamp): Bottle =>
 /** Breaks the seal on `day`, or moves a later opening back to it. */
 export function openedBy(bottle: Bottle, day: Day, at: Stamp): Bottle {
   if (bottle.status === 'unopened') {
-    return revise(bottle, { status: 'in_use', openedOn: day }, at);
+    const openedOn = notBeforeItsDates(bottle, day);
+    return revise(bottle, { status: 'in_use', openedOn }, at);
   }
   return bottle.openedOn && day < bottle.openedOn
     ? revise(bottle, { openedOn: day }, at)

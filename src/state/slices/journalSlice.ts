@@ -35,6 +35,7 @@ export const journalSlice = createSlice({
   initialState: emptyJournal('USD'),
   reducers: {
     journalReplaced: (_, { payload }: PayloadAction<Journal>) => payload,
+    backupMerged: (_, { payload }: PayloadAction<Journal>) => payload,
     settingsChanged: by((journal, changes: Partial<Settings>) => ({
       ...journal,
       settings: { ...journal.settings, ...changes },
@@ -61,6 +62,7 @@ export const journalSlice = createSlice({
 
 export const {
   journalReplaced,
+  backupMerged,
   settingsChanged,
   perfumeSaved,
   perfumeDeleted,
