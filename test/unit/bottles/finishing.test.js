@@ -1,0 +1,151 @@
+import { finishEdited } from '../../../src/state/slices/finishingSlice';
+import {
+  finishUndone,
+  wearUndone,
+} from '../../../src/state/slices/journalSlice';
+import {
+  deleteBottle,
+  markEmpty,
+  partWith,
+  removeReading,
+  reopenBottle,
+  takeBack,
+  updateLevel,
+} from '../../../src/state/thunks/bottles';
+import { saveFinish } from '../../../src/state/thunks/finishing';
+import { aCollector, TODAY } from '../../support/collector';
+import { aBottle, aPerfume } from '../../support/records';
+
+const fig = aPerfume();
+const low = aBottle(fig, {
+  status: 'in_use',
+  remainingPct: 25,
+  openedOn: '2025-08-09',
+  readings: [
+    { at: '2025-08-01T00:00:00+02:00', pct: 100 },
+    { at: '2026-04-03T09:00:00+02:00', pct: 25 },
+  ],
+});
+const backup = aBottle(fig);
+const lastDrop = { perfumeId: fig.id, lastDrop: true };
+const touched = { updatedAt: expect.stringContaining(TODAY) };
+
+let user;
+beforeEach(() => {
+  user = aCollector({ perfumes: [fig], bottles: [low, backup] });
+});
+
+test.each([
+  ['Mark empty', () => user.does(markEmpty(low.id))],
+  ['a level of 0', () => user.savesBottle(low.id, { remainingPct: '0' })],
+  ['the status', () => user.savesBottle(low.id, { status: 'empty' })],
+  ['the last drop', () => user.savesWear('w', lastDrop)],
+])('%s empties the bottle, and Undo restores it exactly', (_, empties) => {
+  empties();
+  expect(user.bottle(low.id)).toMatchObject({
+    status: 'empty',
+    remainingPct: 0,
+    emptiedOn: TODAY,
+    readings: [...low.readings, { pct: 0 }],
+    ...touched,
+  });
+
+  user.does(finishUndone(user.finishing().change));
+  expect(user.bottle(low.id)).toEqual(low);
+  expect(user.finishing()).toBeUndefined();
+});
+
+test('every question can be skipped', () => {
+  user.does(markEmpty(low.id));
+  const emptied = user.all();
+  user.does(saveFinish());
+
+  expect(user.all()).toEqual(emptied);
+  expect(user.finishing()).toBeUndefined();
+});
+
+test('the answers are saved, and the backup is opened', () => {
+  const answers = {
+    emptiedOn: '2026-05-01',
+    buyAgain: 'yes',
+    finalNote: 'One whole summer.',
+  };
+  user.does(markEmpty(low.id));
+  user.does(finishEdited({ ...answers, openBackup: true }));
+  user.does(saveFinish());
+
+  expect(user.bottle(low.id)).toMatchObject(answers);
+  expect(user.bottle(low.id).readings.at(-1).at).toMatch('2026-05-01');
+  expect(user.bottle(backup.id)).toMatchObject({
+    status: 'in_use',
+    openedOn: TODAY,
+  });
+});
+
+test('a date out of order keeps the sheet open, with what was typed', () => {
+  user.does(markEmpty(low.id));
+  user.does(finishEdited({ emptiedOn: '2025-08-08', finalNote: 'Kept' }));
+  user.does(saveFinish());
+
+  expect(user.finishing()).toMatchObject({
+    values: { finalNote: 'Kept' },
+    errors: { emptiedOn: 'That is before it was opened, on 9 Aug 2025.' },
+  });
+});
+
+test('a backdated last drop empties the bottle that day, until the wear is undone', () => {
+  const onLogged = jest.fn();
+  user.savesWear('w', { ...lastDrop, day: '2026-05-12' }, onLogged);
+  expect(user.bottle(low.id).emptiedOn).toBe('2026-05-12');
+
+  user.does(wearUndone(...onLogged.mock.lastCall));
+  expect(user.bottle(low.id)).toEqual(low);
+  expect(user.finishing()).toBeUndefined();
+});
+
+test('a late Undo overwrites no edit, and brings back no deleted bottle', () => {
+  user.does(markEmpty(low.id));
+  const undo = finishUndone(user.finishing().change);
+  user.savesBottle(low.id, { price: '85' });
+  user.does(undo);
+  expect(user.bottle(low.id)).toMatchObject({ status: 'empty', price: 85 });
+
+  user.does(deleteBottle(low.id));
+  user.does(undo);
+  expect(user.all().bottles).toEqual([backup]);
+});
+
+test.each([
+  ['Reopening', () => reopenBottle(low.id)],
+  ['Removing the 0 reading', () => removeReading(low.id, 2)],
+])('%s clears the date and restores the level', (_, action) => {
+  user.does(markEmpty(low.id));
+  user.does(action());
+
+  expect(user.bottle(low.id)).toEqual({ ...low, ...touched });
+});
+
+test('Update level always adds a reading, and a sole reading stays', () => {
+  const levels = () => user.bottle(low.id).readings.map(({ pct }) => pct);
+  user.does(updateLevel(low.id, 25));
+  expect(levels()).toEqual([100, 25, 25]);
+
+  [1, 1, 0].forEach(index => user.does(removeReading(low.id, index)));
+  expect(levels()).toEqual([100]);
+  expect(user.bottle(low.id).remainingPct).toBe(100);
+});
+
+test('a bottle parted with is not emptied, and can be taken back', () => {
+  expect(user.does(partWith(low, { how: 'sold', on: '2025-01-01' }))).toMatch(
+    'before it was opened',
+  );
+  const parted = { how: 'sold', on: TODAY };
+  user.does(partWith(low, parted));
+  expect(user.savesBottle(low.id, { status: 'empty' }).status).toMatch(
+    'Take it back',
+  );
+  expect(user.bottle(low.id)).toEqual({ ...low, parted, ...touched });
+
+  user.does(takeBack(low.id));
+  expect(user.bottle(low.id)).toEqual({ ...low, ...touched });
+});
