@@ -31,14 +31,14 @@ const bandOf = <Kind extends BlockKind>(page: Page, block: Block<Kind>): Band =>
   BLOCKS[block.kind](page, block);
 
 const SIDE_MARGIN = 72;
-// Apps lay their own buttons over the top and bottom of a story.
-const END_MARGINS: Record<Ratio, number> = {
-  square: 56,
-  portrait: 64,
-  story: 140,
+const BLOCK_GAP = 24;
+
+const SPACING: Record<Ratio, { margin: number; gap: number }> = {
+  square: { margin: 56, gap: 28 },
+  portrait: { margin: 64, gap: 40 },
+  // Apps lay their own buttons over the top and bottom of a story.
+  story: { margin: 132, gap: 60 },
 };
-const GAP = 24;
-const HEADING_GAP = 36;
 
 const DROP = 'M12 1C9 6 4 10.5 4 15a8 8 0 0 0 16 0c0-4.5-5-9-8-14z';
 
@@ -55,14 +55,13 @@ function drawPaper({ pen, colors }: Page, sheet: Box): void {
   pen.box(inset(sheet, 32), { color: colors.line, stroke: 1.5 });
 }
 
-function drawWash({ pen, colors, shades, isDark }: Page, sheet: Box): void {
-  pen.box(sheet, {
+function drawWash({ pen, colors, shades, theme }: Page, sheet: Box): void {
+  const isDark = theme === 'dark';
+  const top = { ...sheet, height: sheet.height * 0.6 };
+  pen.box(top, {
     color: isDark ? shades.deep : shades.soft,
     opacity: isDark ? 0.5 : 0.32,
-    fade: {
-      to: colors.background,
-      across: { ...sheet, width: 0, height: sheet.height * 0.7 },
-    },
+    fade: { to: colors.background, across: { ...top, width: 0 } },
   });
 }
 
@@ -71,17 +70,14 @@ export function drawPoster(
   poster: Poster,
   { theme, ratio }: Look,
 ): void {
+  const { margin, gap } = SPACING[ratio];
   const sheet = { x: 0, y: 0, ...IMAGE_SIZES[ratio] };
-  const [foot, body] = cutBottom(
-    inset(sheet, SIDE_MARGIN, END_MARGINS[ratio]),
-    40,
-    GAP,
-  );
+  const [foot, body] = cutBottom(inset(sheet, SIDE_MARGIN, margin), 40, gap);
   const page: Page = {
     pen,
     colors: imagePalettes[theme],
-    isDark: theme === 'dark',
-    shades: shadesOf(poster.emblem?.scent),
+    theme,
+    shades: shadesOf(theme, poster.emblem),
     body,
   };
 
@@ -90,9 +86,9 @@ export function drawPoster(
 
   const blocks = stacked(
     poster.blocks.map(block => bandOf(page, block)),
-    GAP,
+    BLOCK_GAP,
   );
-  const spare = body.height - blocks.height - HEADING_GAP;
-  stacked([heading(page, poster, spare), blocks], HEADING_GAP).draw(body);
+  const spare = body.height - blocks.height - gap;
+  stacked([heading(page, poster, spare), blocks], gap).draw(body);
   drawMark(page, foot);
 }

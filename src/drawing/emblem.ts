@@ -23,7 +23,7 @@ function drawInitial(
 }
 
 function drawSwatch(page: Page, emblem: Emblem, box: Box): void {
-  const { deep, soft } = shadesOf(emblem.scent);
+  const { deep, soft } = shadesOf(page.theme, emblem);
   const square = fittedIn(box, { width: 1, height: 1 });
   page.pen.box(
     square,
@@ -39,7 +39,7 @@ export function drawEmblem(page: Page, emblem: Emblem, box: Box): void {
     return;
   }
   const { pen, colors } = page;
-  const { deep, soft } = shadesOf(emblem.scent);
+  const { deep, soft } = shadesOf(page.theme, emblem);
   const { kind, level } = emblem.bottle;
   const shape = bottleShapes[kind];
   const [liquid] = cutBottom(
@@ -67,6 +67,6 @@ export function drawEmblem(page: Page, emblem: Emblem, box: Box): void {
   if (level === 0 && shape.initial) {
     const bottle = fittedIn(box, BOTTLE_BOX);
     const [face] = cutBottom(bottle, bottle.width);
-    drawInitial(page, emblem, face, page.isDark ? soft : deep);
+    drawInitial(page, emblem, face, page.theme === 'dark' ? soft : deep);
   }
 }

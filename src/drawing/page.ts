@@ -1,3 +1,4 @@
+import type { ImageTheme } from '../domain/share/look';
 import { formatNumber } from '../domain/text/wording';
 import type { Colors } from '../theme/colors';
 import type { SwatchColors } from '../theme/swatches';
@@ -8,7 +9,7 @@ import type { Pen } from './pen';
 export interface Page {
   pen: Pen;
   colors: Colors;
-  isDark: boolean;
+  theme: ImageTheme;
   /** The colour of the picture's subject. */
   shades: SwatchColors;
   /** The room between the margins. */
@@ -61,7 +62,8 @@ export const onCard = ({ pen, colors }: Page, band: Band): Band => ({
   },
 });
 
-export const moreOf = (count: number): string => `+${formatNumber(count)} more`;
+export const moreOf = (count: number): string =>
+  `+${formatNumber(count)}\u00a0more`;
 
 export const MORE_HEIGHT = 40;
 

@@ -1,5 +1,5 @@
 import type { ImageTheme } from '../domain/share/look';
-import type { Scent } from '../domain/share/poster';
+import type { Emblem } from '../domain/share/poster';
 import { palettes, type Colors } from '../theme/colors';
 import { swatchOf, type SwatchColors } from '../theme/swatches';
 
@@ -18,7 +18,12 @@ export const imagePalettes: Record<ImageTheme, Colors> = {
   },
 };
 
-const PLUM: SwatchColors = { deep: '#8E3A6C', soft: '#CB84AC' };
+const PLUM = { deep: '#8E3A6C', soft: '#CB84AC' };
+const SEPIA = { deep: '#86432F', soft: '#C9926A' };
 
-export const shadesOf = (scent: Scent | undefined): SwatchColors =>
-  scent ? swatchOf(scent) : PLUM;
+export const shadesOf = (theme: ImageTheme, emblem?: Emblem): SwatchColors => {
+  if (emblem?.scent) {
+    return swatchOf(emblem.scent);
+  }
+  return theme === 'paper' ? SEPIA : PLUM;
+};

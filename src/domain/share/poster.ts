@@ -1,4 +1,4 @@
-import type { BottleKind } from '../records/bottle';
+import { kindOf, type Bottle, type BottleKind } from '../records/bottle';
 import type { NoteLayer, Perfume, Season } from '../records/perfume';
 
 /**
@@ -17,19 +17,25 @@ export interface Poster {
 /** As much of a perfume as gives its colour and initial. */
 export type Scent = Pick<Perfume, 'name' | 'scentTypes'>;
 
-export const scentOf = ({ name, scentTypes }: Scent): Scent => ({
-  name,
-  scentTypes,
-});
-
-/** A swatch, or a bottle if one is given. With no scent it is in Lastdrop's plum. */
+/** A swatch, or a bottle if one is given. With no scent it takes the theme's colour. */
 export interface Emblem {
   scent?: Scent;
   bottle?: { kind: BottleKind; level: number };
 }
 
-export const swatchEmblem = (perfume: Scent): Emblem => ({
-  scent: scentOf(perfume),
+export const HOUSE_BOTTLE: Emblem = { bottle: { kind: 'bottle', level: 70 } };
+
+export const swatchEmblem = ({ name, scentTypes }: Scent): Emblem => ({
+  scent: { name, scentTypes },
+});
+
+export const bottleEmblem = (
+  perfume: Scent,
+  bottle: Bottle,
+  level: number,
+): Emblem => ({
+  ...swatchEmblem(perfume),
+  bottle: { kind: kindOf(bottle), level },
 });
 
 /** The start of a list. What is not drawn of `total` becomes "+N more". */
@@ -57,6 +63,8 @@ export interface Chip {
   emblem?: Emblem;
   tint?: BottleKind;
 }
+
+export const MOST_ROWS = 10;
 
 export interface Row extends Figure {
   emblem?: Emblem;
@@ -101,3 +109,9 @@ export type Block<Kind extends BlockKind = BlockKind> = {
 /** The parts that apply, for lists written with `condition && part`. */
 export const present = <Part>(...parts: (Part | false | undefined)[]): Part[] =>
   parts.filter((part): part is Part => Boolean(part));
+
+/** The block, or a line in its place when it would be empty. */
+export const orMessage = (
+  block: Block<'rows' | 'shelf'>,
+  text: string,
+): Block => (block.total > 0 ? block : { kind: 'message', text });

@@ -11,3 +11,7 @@ export type ShareSubject =
   | { kind: 'summary' | 'empties' }
   | { kind: 'bottle'; bottleId: string }
   | { kind: 'shelf'; year: number };
+
+/** Whether Show prices has anything to add to it. */
+export const hasPrices = ({ kind }: ShareSubject): boolean =>
+  ['perfume', 'bottle', 'summary', 'empties'].includes(kind);

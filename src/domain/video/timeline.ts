@@ -7,7 +7,7 @@ import {
   perfumeHeading,
   tagsBlock,
 } from '../share/perfumeParts';
-import { present, type Poster } from '../share/poster';
+import { HOUSE_BOTTLE, present, type Poster } from '../share/poster';
 import { givesAway } from './givesAway';
 
 export type VideoKind = 'introduce' | 'quiz';
@@ -57,7 +57,7 @@ const quiz: Script = (perfume, place) => [
     poster: {
       kicker: `Quiz${place}`,
       title: 'Guess the perfume',
-      emblem: { bottle: { kind: 'bottle', level: 70 } },
+      emblem: HOUSE_BOTTLE,
       blocks: [
         notesBlock(perfume, note =>
           givesAway(note, perfume) ? '(secret)' : note,

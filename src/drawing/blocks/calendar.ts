@@ -26,7 +26,7 @@ function drawDay(
   const places = Math.min(total, PLACES);
   const shown = items.slice(0, total > PLACES ? PLACES - 1 : PLACES);
   const row = centredIn(marks, {
-    width: Math.min(marks.width, places * Math.min(marks.height + 8, 76)),
+    width: Math.min(marks.width, places * Math.min(marks.height + 8, 64)),
   });
   shown.forEach((emblem, index) =>
     drawEmblem(page, emblem, inset(columnOf(row, index, places), 2, 1)),

@@ -31,6 +31,13 @@ function wrap(all: SizedChip[], width: number): SizedChip[][] {
   return lines;
 }
 
+/** As few lines as `wrap` makes, of much the same length. */
+function wrapEvenly(all: SizedChip[], width: number): SizedChip[][] {
+  const lines = wrap(all, width);
+  const even = wrap(all, Math.min(widthOf(all) / lines.length + 120, width));
+  return even.length === lines.length ? even : lines;
+}
+
 export function chips(page: Page, { items, total }: Block<'chips'>): Band {
   const { pen, colors, shades, body } = page;
   const lettering: Lettering = { size: 27, color: colors.text, face: 'strong' };
@@ -59,7 +66,7 @@ export function chips(page: Page, { items, total }: Block<'chips'>): Band {
 
   const all = items.map(sized);
   const linesOf = (count: number) =>
-    wrap(
+    wrapEvenly(
       count < total
         ? [...all.slice(0, count), sized({ label: moreOf(total - count) })]
         : all,

@@ -24,7 +24,7 @@ export function columns(page: Page, block: Block<'columns'>): Band {
   } as const;
 
   return onCard(page, {
-    height: hasCaptions ? 560 : 380,
+    height: hasCaptions ? page.body.height * 0.4 : 380,
     yields: true,
     draw: box =>
       block.columns.forEach((column, index) => {

@@ -1,27 +1,18 @@
 import type { Block } from '../../domain/share/poster';
-import { columnOf, cutTop, inset, rowOf } from '../box';
+import { columnOf, cutTop, inset } from '../box';
 import { onCard, type Band, type Page } from '../page';
 
-/** Up to three figures stand in a line, and more make a grid. */
 export function figures(page: Page, block: Block<'figures'>): Band {
   const { pen, colors, body } = page;
-  const lines = Math.ceil(block.figures.length / 3);
-  const perLine = Math.ceil(block.figures.length / lines);
-  const size = 26 + body.height / 40;
-  const padding = lines > 1 ? size / 3 : 0;
+  const count = block.figures.length;
+  const size = Math.min(26 + body.height / 40, 168 / count);
 
   return onCard(page, {
-    height: lines * (size * 1.9 + 2 * padding),
+    height: size * 1.25 + 40,
     draw: box =>
       block.figures.forEach(({ label, value }, index) => {
-        const [line, place] = [Math.floor(index / perLine), index % perLine];
-        const inLine = Math.min(perLine, block.figures.length - line * perLine);
-        const cell = inset(
-          columnOf(rowOf(box, line, lines), place, inLine),
-          0,
-          padding,
-        );
-        const [top, bottom] = cutTop(inset(cell, 16, 0), size * 1.25);
+        const cell = columnOf(box, index, count);
+        const [top, bottom] = cutTop(inset(cell, 10, 0), size * 1.25);
         pen.text(value, top, {
           size,
           color: colors.text,
@@ -29,11 +20,11 @@ export function figures(page: Page, block: Block<'figures'>): Band {
           align: 'centre',
         });
         pen.text(label, bottom, {
-          size: size * 0.48,
+          size: 28,
           color: colors.muted,
           align: 'centre',
         });
-        if (place > 0) {
+        if (index > 0) {
           pen.box({ ...cell, width: 2 }, { color: colors.line });
         }
       }),

@@ -16,9 +16,9 @@ function listed(
   const firstOf = (count: number) =>
     notes.slice(0, count).join(', ') +
     (count < notes.length ? ` ${moreOf(notes.length - count)}` : '');
-  let count = notes.length;
-  while (count > 1 && !fits(firstOf(count))) {
-    count--;
+  let count = fits(firstOf(notes.length)) ? notes.length : 1;
+  while (count < notes.length && fits(firstOf(count + 1))) {
+    count++;
   }
   return firstOf(count);
 }

@@ -15,7 +15,7 @@ const HEIGHTS = { least: 52, plain: 84, withBar: 116, heading: 40 };
 
 function drawRow(page: Page, row: Row, largest: number, box: Box): void {
   const { pen, colors } = page;
-  const size = Math.min(17 + box.height / 5, 38);
+  const size = Math.min(19 + box.height / 4, 40);
   const thickness = row.count === undefined ? 0 : box.height / 8;
 
   const [mark, rest] = row.emblem
@@ -26,8 +26,8 @@ function drawRow(page: Page, row: Row, largest: number, box: Box): void {
   }
 
   const [bar, line] = cutBottom(rest, thickness);
-  const value = pen.text(row.value, cutLeft(line, line.width * 0.35)[1], {
-    size: size * 0.9,
+  const value = pen.text(row.value, cutLeft(line, line.width * 0.42)[1], {
+    size: size * 0.85,
     color: colors.muted,
     align: 'right',
   });
@@ -38,7 +38,7 @@ function drawRow(page: Page, row: Row, largest: number, box: Box): void {
   );
 
   if (row.count !== undefined) {
-    const { deep, soft } = shadesOf(row.emblem?.scent);
+    const { deep, soft } = shadesOf(page.theme, row.emblem);
     const filled = {
       ...bar,
       width: Math.max((bar.width * row.count) / largest, thickness),
