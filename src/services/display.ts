@@ -1,19 +1,15 @@
+import type { View } from 'react-native';
+import type { Fold } from '../domain/layout/layout';
+import type { ThemeChoice } from '../domain/records/settings';
 import type { Signal } from './signal';
-
-/** A hinge or crease, in dp from the window's top left corner. */
-export interface Fold {
-  orientation: 'vertical' | 'horizontal';
-  /** True when half-folded, or when a gap parts two screens. */
-  separating: boolean;
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
 
 export interface Display {
   fold: Signal<Fold | undefined>;
   fontScale: Signal<number>;
   /** How far the keyboard reaches up from the window's bottom edge, in dp. */
   keyboardHeight: Signal<number>;
+  /** Takes the screen reader or keyboard to a pane or sheet that came to the front. */
+  moveFocusInto(view: View): void;
+  /** Has the system's own dialogs and keyboard follow the app's theme. */
+  applyTheme(theme: ThemeChoice): void;
 }
