@@ -1,4 +1,5 @@
 import { groupBy } from '../groupBy';
+import { mergeSorted } from '../mergeSorted';
 import type { Bottle } from '../records/bottle';
 import type { Perfume } from '../records/perfume';
 import type { Wear } from '../records/wear';
@@ -35,11 +36,13 @@ const indexByPerfume = <Item extends { perfumeId: string }>(
         ...arriving.keys(),
       ]);
       for (const perfumeId of touched) {
-        const items = (previous.get(perfumeId) ?? [])
-          .filter(item => !gone.has(item))
-          .concat(arriving.get(perfumeId) ?? []);
+        const items = mergeSorted(
+          (previous.get(perfumeId) ?? []).filter(item => !gone.has(item)),
+          arriving.get(perfumeId) ?? [],
+          compare,
+        );
         if (items.length > 0) {
-          index.set(perfumeId, items.sort(compare));
+          index.set(perfumeId, items);
         } else {
           index.delete(perfumeId);
         }

@@ -82,3 +82,6 @@ export const HEMISPHERE_NAMES: Names<Hemisphere> = {
   northern: 'Northern',
   southern: 'Southern',
 };
+
+export const valuesOf = <Value extends string>(names: Names<Value>): Value[] =>
+  Object.keys(names) as Value[];

@@ -10,5 +10,9 @@ export const counted = (count: number, one: string, many = `${one}s`): string =>
 export const dotted = (...parts: (string | false | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
+/** The same for a screen reader, which pauses at a comma. */
+export const spoken: typeof dotted = (...parts) =>
+  parts.filter(Boolean).join(', ');
+
 export const initialOf = (name: string): string =>
   ([...name.trim()][0] ?? '').toUpperCase();

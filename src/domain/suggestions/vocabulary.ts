@@ -1,0 +1,67 @@
+import type { ChipField } from '../forms/values';
+import { allIn, type Buckets } from '../journal/buckets';
+import type { NoteLayer, Perfume } from '../records/perfume';
+import type { Tag, TagKind } from '../records/tag';
+import { runningCounts, type Counts } from '../stats/counts';
+import { topLabels } from '../stats/topLabels';
+import { uniqueLabels } from '../text/labels';
+import {
+  COMMON_NOTES,
+  COMMON_SCENES,
+  COMMON_SCENT_TYPES,
+} from './commonLabels';
+
+export type SuggestedField = ChipField | 'brand' | 'perfumer';
+
+interface Source {
+  count(perfumes: Buckets<Perfume>): Counts;
+  kind?: TagKind;
+  common: string[];
+}
+
+const source = (
+  field: SuggestedField,
+  kind?: TagKind,
+  common: string[] = [],
+): Source => ({
+  count: runningCounts((perfume: Perfume) => [perfume[field] ?? []].flat()),
+  kind,
+  common,
+});
+
+const notes = (layer: NoteLayer) =>
+  source(
+    layer,
+    'note',
+    [COMMON_NOTES[layer], ...Object.values(COMMON_NOTES)].flat(),
+  );
+
+const SOURCES: Record<SuggestedField, Source> = {
+  brand: source('brand'),
+  perfumer: source('perfumer'),
+  topNotes: notes('topNotes'),
+  middleNotes: notes('middleNotes'),
+  baseNotes: notes('baseNotes'),
+  scentTypes: source('scentTypes', 'scentType', COMMON_SCENT_TYPES),
+  scenes: source('scenes', 'scene', COMMON_SCENES),
+};
+
+/** What the user's perfumes have in a field, commonest first. */
+export const labelsInUse = (
+  perfumes: Buckets<Perfume>,
+  field: SuggestedField,
+): string[] =>
+  topLabels(SOURCES[field].count(perfumes)).map(({ label }) => label);
+
+/** All that a field can suggest: the user's own words, then ours. */
+export function vocabularyOf(
+  inUse: readonly string[],
+  tags: Buckets<Tag>,
+  field: SuggestedField,
+): string[] {
+  const { kind, common } = SOURCES[field];
+  const tagged = allIn(tags)
+    .filter(tag => tag.kind === kind)
+    .map(tag => tag.label);
+  return uniqueLabels([...inUse, ...tagged.sort(), ...common]);
+}

@@ -1,0 +1,28 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { filterPerfumes } from '../../domain/library/filters';
+import { searchPerfumes } from '../../domain/library/search';
+import { sortedPerfumes, type LibrarySort } from '../../domain/library/sorting';
+import {
+  selectFilters,
+  selectSearch,
+  selectSort,
+} from '../slices/librarySlice';
+import type { RootState } from '../store';
+
+export const selectSortedPerfumes = (state: RootState, sort: LibrarySort) =>
+  sortedPerfumes(state.journal, sort);
+
+const selectFilteredPerfumes = createSelector(
+  [
+    (state: RootState) => selectSortedPerfumes(state, selectSort(state)),
+    selectFilters,
+  ],
+  filterPerfumes,
+);
+
+export const selectShownPerfumes = createSelector(
+  [selectFilteredPerfumes, selectSearch],
+  searchPerfumes,
+  // The default would keep a list for everything that was ever typed.
+  { memoize: lruMemoize },
+);
