@@ -47,6 +47,10 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['build/', 'coverage/', 'test-results/', '!.*.js'],
   reportUnusedDisableDirectives: true,
+  rules: {
+    // Render props are called, not mounted.
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+  },
   overrides: [
     {
       files: ['src/**'],

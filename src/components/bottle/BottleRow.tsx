@@ -1,0 +1,3 @@
+export function BottleRow(_: { bottleId: string }) {
+  return null;
+}

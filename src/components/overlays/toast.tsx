@@ -1,0 +1,101 @@
+import { View } from 'react-native';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { narrowed } from '../../domain/layout/pane';
+import { shadows } from '../../theme/shadows';
+import { radius, space, TOUCH_TARGET } from '../../theme/spacing';
+import { SchemeContext, themedStyles, useScheme } from '../../theme/useTheme';
+import { useReducedMotion } from 'react-native-reanimated';
+import { motion } from '../../theme/motion';
+import { useLayout } from '../layout/contexts';
+import { marginsOf } from '../layout/paneStyles';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
+
+interface Message {
+  text: string;
+  undo?(): void;
+}
+
+/** Reports a result. It shows under any open sheet, so close that first. */
+export const showToast = (text: string, undo?: () => void): void =>
+  Toast.show({
+    type: 'result',
+    props: { text, undo },
+    visibilityTime: undo ? 8000 : 4000,
+  });
+
+// The library keeps a hidden toast mounted, where its Undo could still be reached.
+const config: ToastConfig = {
+  result: ({ isVisible, props }) => isVisible && <ResultToast {...props} />,
+};
+
+const ABOVE_TAB_BAR = 100;
+
+export function ToastHost() {
+  const opposite = useScheme() === 'light' ? 'dark' : 'light';
+  const duration = useReducedMotion() ? 0 : motion.slide.duration;
+  return (
+    <SchemeContext value={opposite}>
+      <Toast
+        type="result"
+        config={config}
+        position="bottom"
+        bottomOffset={ABOVE_TAB_BAR}
+        swipeable={false}
+        animationConfig={{ type: 'timing', duration }}
+      />
+    </SchemeContext>
+  );
+}
+
+function ResultToast({ text, undo }: Message) {
+  const styles = useStyles();
+  const { pane } = useLayout().sheets;
+  useAnnouncement(text);
+
+  return (
+    <View
+      style={[
+        styles.lane,
+        marginsOf(narrowed(pane, 440)),
+        { marginBottom: pane.padding.bottom },
+      ]}
+    >
+      <View role="status" style={styles.toast}>
+        <Text variant="detail" style={styles.text}>
+          {text}
+        </Text>
+        {undo && (
+          <Button
+            look="text"
+            label="Undo"
+            onPress={() => {
+              Toast.hide();
+              undo();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  lane: { alignSelf: 'stretch', pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    borderRadius: radius.control,
+    backgroundColor: colors.variant,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  text: {
+    flex: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    pointerEvents: 'none',
+  },
+}));

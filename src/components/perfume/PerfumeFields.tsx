@@ -1,0 +1,129 @@
+import type {
+  ChipField,
+  FormErrors,
+  PerfumeValues,
+} from '../../domain/forms/values';
+import {
+  CONCENTRATION_NAMES,
+  NOTE_LAYER_NAMES,
+  SEASON_NAMES,
+  TIME_OF_DAY_NAMES,
+} from '../../domain/records/names';
+import { NOTE_LAYERS } from '../../domain/records/perfume';
+import { ChipInput } from '../forms/ChipInput';
+import { ChoiceChips, MultiChips } from '../forms/ChoiceChips';
+import { Suggestions } from '../forms/Suggestions';
+import { TextField } from '../forms/TextField';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Column } from '../ui/Stack';
+
+// The facts of a perfume, as the editor and an import's preview both show them.
+
+export interface PerfumeFieldsProps {
+  values: PerfumeValues;
+  errors: FormErrors<PerfumeValues>;
+  change(patch: Partial<PerfumeValues>): void;
+}
+
+export function IdentityFields({
+  values,
+  errors,
+  change,
+  warning,
+}: PerfumeFieldsProps & { warning?: string }) {
+  const line = (field: 'name' | 'brand' | 'perfumer', label: string) => (
+    <Column gap="xs">
+      <TextField
+        label={label}
+        value={values[field]}
+        error={errors[field]}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onChange={text => change({ [field]: text })}
+      />
+      {field !== 'name' && values[field].trim() !== '' && (
+        <Suggestions
+          field={field}
+          typed={values[field]}
+          taken={[values[field]]}
+          onPick={text => change({ [field]: text })}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <Card>
+      {line('name', 'Name')}
+      {line('brand', 'Brand')}
+      {warning && <Notice tone="warning" message={warning} />}
+      {line('perfumer', 'Perfumer')}
+      <ChoiceChips
+        label="Concentration"
+        options={CONCENTRATION_NAMES}
+        value={values.concentration}
+        onChange={concentration => change({ concentration })}
+        onClear={() => change({ concentration: undefined })}
+      />
+    </Card>
+  );
+}
+
+const chipsOf = (
+  { values, errors, change }: PerfumeFieldsProps,
+  field: ChipField,
+  limit?: number,
+) => ({
+  chips: values[field],
+  text: values[`${field}Text`],
+  error: errors[field],
+  suggestions: { field, limit },
+  onChange: (chips: string[], text: string) =>
+    change({ [field]: chips, [`${field}Text`]: text }),
+});
+
+export function NoteFields(form: PerfumeFieldsProps) {
+  return (
+    <Card title="Notes">
+      {NOTE_LAYERS.map(layer => (
+        <ChipInput
+          key={layer}
+          label={`${NOTE_LAYER_NAMES[layer]} notes`}
+          placeholder="Type a note, then a comma"
+          {...chipsOf(form, layer)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function TagFields(form: PerfumeFieldsProps) {
+  const { values, change } = form;
+  return (
+    <Card title="Character">
+      <ChipInput
+        label="Scent types"
+        placeholder="Pick one, or type your own"
+        {...chipsOf(form, 'scentTypes', 8)}
+      />
+      <MultiChips
+        label="Seasons"
+        options={SEASON_NAMES}
+        values={values.seasons}
+        onChange={seasons => change({ seasons })}
+      />
+      <MultiChips
+        label="Times of day"
+        options={TIME_OF_DAY_NAMES}
+        values={values.timesOfDay}
+        onChange={timesOfDay => change({ timesOfDay })}
+      />
+      <ChipInput
+        label="Scenes"
+        placeholder="Pick one, or type your own"
+        {...chipsOf(form, 'scenes', 6)}
+      />
+    </Card>
+  );
+}
