@@ -1,0 +1,7 @@
+import type { ViewParts } from '../viewParts';
+
+export const bottlesView: ViewParts = {
+  selectSubtitle: () => '',
+  Actions: () => null,
+  Body: () => null,
+};

@@ -1,0 +1,99 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../../components/navigation/routes';
+import { OwnershipBadge } from '../../../components/perfume/OwnershipBadge';
+import { Swatch } from '../../../components/perfume/Swatch';
+import { TouchableCard } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Column, Row } from '../../../components/ui/Stack';
+import { Text } from '../../../components/ui/Text';
+import { OWNERSHIP_NAMES } from '../../../domain/records/names';
+import type { Perfume } from '../../../domain/records/perfume';
+import { counted, dotted, spoken } from '../../../domain/text/wording';
+import { howLongAgo } from '../../../domain/time/relative';
+import { dayOf } from '../../../domain/time/stamp';
+import { useAppSelector } from '../../../state/hooks';
+import { selectStock } from '../../../state/selectors/bottles';
+import { selectWearsOf } from '../../../state/selectors/records';
+import { selectToday } from '../../../state/slices/todaySlice';
+import { space } from '../../../theme/spacing';
+
+export type CardShape = 'row' | 'narrowRow' | 'tile';
+
+interface Props {
+  perfume: Perfume;
+  shape: CardShape;
+  selected: boolean;
+}
+
+export const PerfumeCard = memo(({ perfume, shape, selected }: Props) => {
+  const { id, name, brand, rating, ownership } = perfume;
+  const { navigate } = useAppNavigation();
+  const stock = useAppSelector(state => selectStock(state, id));
+  const lastWear = useAppSelector(state => selectWearsOf(state, id).at(-1));
+  const today = useAppSelector(selectToday);
+  const worn = lastWear
+    ? howLongAgo(dayOf(lastWear.wornAt), today)
+    : 'Never worn';
+
+  const standing = (
+    <>
+      <OwnershipBadge ownership={ownership} />
+      {stock && (
+        <Text variant="caption" color={stock.low ? 'warning' : 'muted'}>
+          {stock.text}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <TouchableCard
+      aria-label={spoken(
+        name,
+        brand,
+        OWNERSHIP_NAMES[ownership],
+        rating !== undefined && counted(rating, 'star'),
+        worn,
+        stock?.text,
+      )}
+      selected={selected}
+      onPress={() => navigate('Perfume', { perfumeId: id })}
+      style={shape === 'tile' ? styles.tile : styles.row}
+    >
+      <Swatch perfume={perfume} size={shape === 'tile' ? 64 : 52} />
+      <Column fill={shape !== 'tile'}>
+        <Text variant="name">{name}</Text>
+        {brand ? (
+          <Text variant="detail" color="muted">
+            {brand}
+          </Text>
+        ) : null}
+        <Row gap="xs">
+          {rating !== undefined && (
+            <Icon name="star" size={13} color="accent" />
+          )}
+          <Text variant="caption" color="muted">
+            {dotted(rating?.toString(), worn)}
+          </Text>
+        </Row>
+        {shape !== 'row' && (
+          <Row wrap gap="xs" style={styles.below}>
+            {standing}
+          </Row>
+        )}
+      </Column>
+      {shape === 'row' && (
+        <Column gap="xs" align="flex-end">
+          {standing}
+        </Column>
+      )}
+    </TouchableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  tile: { flexGrow: 1, gap: space.sm },
+  below: { marginTop: space.xs, columnGap: space.sm },
+});

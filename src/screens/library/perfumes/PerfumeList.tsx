@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import { usePane } from '../../../components/layout/contexts';
+import { List } from '../../../components/layout/List';
+import { useSelection } from '../../../components/navigation/selection';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { columnsIn } from '../../../domain/layout/pane';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { selectShownPerfumes } from '../../../state/selectors/library';
+import {
+  allPerfumesShown,
+  selectFilters,
+  selectGrid,
+  selectSearch,
+  selectSort,
+} from '../../../state/slices/librarySlice';
+import { space } from '../../../theme/spacing';
+import { useFontScale } from '../../../theme/useTypography';
+import { PerfumeCard } from './PerfumeCard';
+
+const NARROWEST_TILE = 124;
+const NARROWEST_ROW = 304;
+
+export function PerfumeList() {
+  const dispatch = useAppDispatch();
+  const perfumes = useAppSelector(selectShownPerfumes);
+  const query = useAppSelector(state =>
+    JSON.stringify([
+      selectSearch(state),
+      selectFilters(state),
+      selectSort(state),
+    ]),
+  );
+  const grid = useAppSelector(selectGrid);
+  const { perfumeId } = useSelection();
+  const pane = usePane();
+  const fontScale = useFontScale();
+  const rowShape =
+    pane.contentWidth < NARROWEST_ROW * fontScale ? 'narrowRow' : 'row';
+  const { widths } = columnsIn(pane, {
+    narrowest: NARROWEST_TILE * fontScale,
+    most: grid ? 6 : 1,
+    gap: space.sm,
+  });
+
+  return (
+    <List
+      data={perfumes}
+      query={query}
+      numColumns={widths.length}
+      cellInset={space.xs}
+      keyExtractor={perfume => perfume.id}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <PerfumeCard
+            perfume={item}
+            shape={grid ? 'tile' : rowShape}
+            selected={item.id === perfumeId}
+          />
+        </View>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify"
+          title="No matches"
+          message="Nothing in your library fits this search and these filters."
+        >
+          <Button
+            look="tonal"
+            label="Show all perfumes"
+            onPress={() => dispatch(allPerfumesShown())}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, paddingHorizontal: space.xs, paddingBottom: space.sm },
+});

@@ -1,0 +1,40 @@
+import { BottleRow } from '../../../components/bottle/BottleRow';
+import { OwnershipBadge } from '../../../components/perfume/OwnershipBadge';
+import { Card } from '../../../components/ui/Card';
+import { Divided } from '../../../components/ui/Divided';
+import { Row } from '../../../components/ui/Stack';
+import { Heading, Text } from '../../../components/ui/Text';
+import type { Bottle } from '../../../domain/records/bottle';
+import { useAppSelector } from '../../../state/hooks';
+import { selectBottlesOf } from '../../../state/selectors/records';
+import type { Perfume } from '../../../domain/records/perfume';
+
+const placeOf = ({ status, parted }: Bottle) =>
+  ({ in_use: 0, unopened: 1, empty: 2 })[parted ? 'empty' : status];
+
+export function BottlesCard({ perfume }: { perfume: Perfume }) {
+  const bottles = useAppSelector(state => selectBottlesOf(state, perfume.id));
+  const currentFirst = [...bottles]
+    .reverse()
+    .sort((a, b) => placeOf(a) - placeOf(b));
+
+  return (
+    <Card>
+      <Row wrap gap="sm" justify="space-between">
+        <Heading>Bottles</Heading>
+        <OwnershipBadge ownership={perfume.ownership} />
+      </Row>
+      {bottles.length === 0 ? (
+        <Text variant="detail" color="muted">
+          Add a bottle, decant or sample to follow it to its last drop.
+        </Text>
+      ) : (
+        <Divided>
+          {currentFirst.map(({ id }) => (
+            <BottleRow key={id} bottleId={id} />
+          ))}
+        </Divided>
+      )}
+    </Card>
+  );
+}
