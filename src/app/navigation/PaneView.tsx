@@ -1,0 +1,60 @@
+import type { PropsWithChildren } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { PaneContext } from '../../components/layout/contexts';
+import { CrashBoundary } from '../../components/layout/CrashBoundary';
+import { placedAt } from '../../components/layout/paneStyles';
+import { useFocusWhen } from '../../components/layout/useFocusWhen';
+import { useSlide } from '../../components/layout/useSlide';
+import type { Pane } from '../../domain/layout/pane';
+import { space } from '../../theme/spacing';
+import { Dormant } from './Dormant';
+
+interface Props {
+  pane: Pane;
+  /** Names where the pane lies. It slides into each new place. */
+  place: string;
+  covered: boolean;
+  inFront: boolean;
+  onBack?(): void;
+}
+
+export function PaneView({
+  pane,
+  place,
+  covered,
+  inFront,
+  onBack,
+  children,
+}: PropsWithChildren<Props>) {
+  const slide = useSlide({ axis: 'X', place, onSwipedAway: () => onBack?.() });
+
+  return (
+    <Dormant when={covered} style={[placedAt(pane), styles.frame]}>
+      <Animated.View style={[styles.fill, slide.style]}>
+        <View
+          ref={useFocusWhen(inFront)}
+          collapsable={false}
+          style={styles.fill}
+        >
+          <PaneContext value={pane}>
+            <CrashBoundary onBack={onBack}>{children}</CrashBoundary>
+          </PaneContext>
+        </View>
+      </Animated.View>
+      {/* Android's own edge swipe arrives as Back. */}
+      {onBack && Platform.OS !== 'android' && (
+        <GestureDetector gesture={slide.swipe}>
+          <View collapsable={false} style={styles.edge} />
+        </GestureDetector>
+      )}
+    </Dormant>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  fill: { flex: 1 },
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space.lg },
+});
