@@ -1,0 +1,25 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid #d98e32;
+  outline-offset: -2px;
+}
+
+input:focus-visible,
+textarea:focus-visible {
+  outline-color: light-dark(#7a2e5c, #e3a6ca);
+}
+
+[tabindex='-1']:focus-visible {
+  outline: none;
+}
