@@ -5,7 +5,7 @@ import { BOTTLE_STATUSES } from '../../src/domain/records/bottle';
 import { shiftDay } from '../../src/domain/time/stamp';
 import { finishEdited } from '../../src/state/slices/finishingSlice';
 import {
-  finishUndone,
+  bottleRestored,
   wearDeleted,
   wearRestored,
   wearUndone,
@@ -111,6 +111,6 @@ export const anyStep = fc.record({
 export function perform(user, step, undos) {
   ACTIONS[step.action](user, step, undos);
   if (user.finishing()) {
-    undos.push(finishUndone(user.finishing().change));
+    undos.push(bottleRestored(user.finishing().change));
   }
 }

@@ -1,9 +1,9 @@
-import { differenceInCalendarDays } from 'date-fns';
 import { oncePer } from '../cache';
 import type { Journal } from '../journal/journal';
 import { bottlesOf, findPerfume } from '../journal/lookups';
 import { kindOf, type Bottle } from '../records/bottle';
-import { toDate, yearOf, type Day } from '../time/stamp';
+import { daysBetween } from '../time/relative';
+import { yearOf, type Day } from '../time/stamp';
 import { isOnHand } from './onHand';
 import { perBottle } from './perBottle';
 
@@ -27,7 +27,7 @@ export function daysLasted({
   emptiedOn,
 }: Bottle): number | undefined {
   return openedOn && emptiedOn && openedOn <= emptiedOn
-    ? differenceInCalendarDays(toDate(emptiedOn), toDate(openedOn)) + 1
+    ? daysBetween(openedOn, emptiedOn) + 1
     : undefined;
 }
 

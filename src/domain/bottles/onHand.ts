@@ -8,6 +8,10 @@ export const isOnHand = (bottle: Bottle, { ownership }: Perfume): boolean =>
   ownership !== 'sold' &&
   ownership !== 'gifted_away';
 
+/** The day it was emptied or parted with, if that is known. */
+export const dayGone = (bottle: Bottle): Day | undefined =>
+  bottle.status === 'empty' ? bottle.emptiedOn : bottle.parted?.on;
+
 /** Both ends count. It is `perhaps` for a bottle that went on an unknown date. */
 export function wasOnHand(
   bottle: Bottle,
@@ -20,8 +24,7 @@ export function wasOnHand(
   if (isOnHand(bottle, perfume)) {
     return 'yes';
   }
-  const goneOn =
-    bottle.status === 'empty' ? bottle.emptiedOn : bottle.parted?.on;
+  const goneOn = dayGone(bottle);
   if (!goneOn) {
     return 'perhaps';
   }

@@ -1,9 +1,17 @@
+import { formatMoney } from '../money/formatMoney';
 import { kindOf, type Bottle } from '../records/bottle';
-import { BOTTLE_KIND_NAMES } from '../records/names';
+import {
+  BOTTLE_KIND_NAMES,
+  BOTTLE_STATUS_NAMES,
+  OWNERSHIP_NAMES,
+  PARTING_NAMES,
+} from '../records/names';
 import { counted, formatNumber } from '../text/wording';
-import { formatMonth, monthName } from '../time/format';
-import { yearOf, type Day } from '../time/stamp';
+import { formatDay, formatMonth, monthName } from '../time/format';
+import { dayOf, yearOf, type Day } from '../time/stamp';
 import type { Level } from './estimate';
+import type { BottleFacts } from './facts';
+import { costPerWear, daysLasted } from './figures';
 
 const DAYS_IN_MONTH = 365.25 / 12;
 
@@ -13,9 +21,12 @@ export const describeLevel = ({ pct, isEstimate }: Level): string =>
 
 export const formatMl = (ml: number): string => `${formatNumber(ml)} ml`;
 
+export const describeKind = (bottle: Bottle): string =>
+  BOTTLE_KIND_NAMES[kindOf(bottle)].toLowerCase();
+
 /** "30 ml bottle", or "decant" when the size is unknown. */
 export function describeBottle(bottle: Bottle): string {
-  const kind = BOTTLE_KIND_NAMES[kindOf(bottle)].toLowerCase();
+  const kind = describeKind(bottle);
   return bottle.sizeMl ? `${formatMl(bottle.sizeMl)} ${kind}` : kind;
 }
 
@@ -35,3 +46,41 @@ export function describeSpan(days: number): string {
 
 export const describeForecast = (day: Day, today: Day): string =>
   `Runs out around ${yearOf(day) === yearOf(today) ? monthName(day) : formatMonth(day)}`;
+
+/** "In use", or how it left: "Swapped". */
+export function describeStanding({
+  bottle,
+  perfume,
+  onHand,
+}: BottleFacts): string {
+  if (onHand || bottle.status === 'empty') {
+    return BOTTLE_STATUS_NAMES[bottle.status];
+  }
+  return bottle.parted
+    ? PARTING_NAMES[bottle.parted.how]
+    : OWNERSHIP_NAMES[perfume.ownership];
+}
+
+/** "25% on 3 Apr". */
+export function describeLastReading({
+  bottle,
+  today,
+}: BottleFacts): string | undefined {
+  const reading = bottle.readings?.at(-1);
+  return reading && `${reading.pct}% on ${formatDay(dayOf(reading.at), today)}`;
+}
+
+/** "€0.80". */
+export function formatCostPerWear({
+  bottle,
+  wears,
+}: BottleFacts): string | undefined {
+  const cost = costPerWear(bottle, wears);
+  return cost === undefined ? undefined : formatMoney(cost, bottle.currency);
+}
+
+/** "11 months". */
+export function formatLasted(bottle: Bottle): string | undefined {
+  const days = daysLasted(bottle);
+  return days === undefined ? undefined : describeSpan(days);
+}

@@ -4,7 +4,7 @@ import type { FinishValues, FormErrors } from '../../domain/forms/values';
 import {
   bottleDeleted,
   finishAnswered,
-  finishUndone,
+  bottleRestored,
   journalReplaced,
   perfumeDeleted,
   wearUndone,
@@ -51,7 +51,7 @@ export const finishingSlice = createSlice({
       .addMatcher(
         isAnyOf(
           finishAnswered,
-          finishUndone,
+          bottleRestored,
           bottleDeleted,
           perfumeDeleted,
           journalReplaced,

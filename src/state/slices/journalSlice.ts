@@ -49,7 +49,7 @@ export const journalSlice = createSlice({
     levelUpdated: by(recordLevel),
     readingRemoved: by(dropReading),
     finishAnswered: by(recordFinish),
-    finishUndone: by(restoreBottle),
+    bottleRestored: by(restoreBottle),
     bottleReopened: by(reopen),
     partingChanged: by(recordParting),
 
@@ -71,7 +71,7 @@ export const {
   levelUpdated,
   readingRemoved,
   finishAnswered,
-  finishUndone,
+  bottleRestored,
   bottleReopened,
   partingChanged,
   wearSaved,

@@ -66,16 +66,16 @@ export const savePastEmpty =
 export const deleteBottle = (bottleId: string) =>
   bottleDeleted({ bottleId, at: now() });
 
-export const updateLevel = (bottleId: string, pct: number): AppThunk =>
+export const updateLevel = (bottleId: string, pct: number) =>
   watchingBottle(bottleId, levelUpdated({ bottleId, pct, at: now() }));
 
 export const markEmpty = (bottleId: string) => updateLevel(bottleId, 0);
 
 export const removeReading = (bottleId: string, index: number) =>
-  readingRemoved({ bottleId, index, at: now() });
+  watchingBottle(bottleId, readingRemoved({ bottleId, index, at: now() }));
 
 export const reopenBottle = (bottleId: string) =>
-  bottleReopened({ bottleId, at: now() });
+  watchingBottle(bottleId, bottleReopened({ bottleId, at: now() }));
 
 /** Gives what is wrong with the date, or nothing once it is saved. */
 export const partWith =
@@ -90,4 +90,4 @@ export const partWith =
   };
 
 export const takeBack = (bottleId: string) =>
-  partingChanged({ bottleId, at: now() });
+  watchingBottle(bottleId, partingChanged({ bottleId, at: now() }));

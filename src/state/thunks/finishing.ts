@@ -11,7 +11,10 @@ import {
 import { finishAnswered } from '../slices/journalSlice';
 import type { AppThunk } from '../store';
 
-/** Every action that can empty a bottle passes here, and so leads to one sheet. */
+/**
+ * Dispatches `action` and gives what it did to the bottle, for Undo. Every way
+ * of emptying a bottle passes here, and so leads to the one sheet.
+ */
 export const watchingBottle =
   (
     bottleId: string | undefined,

@@ -1,6 +1,6 @@
 import { finishEdited } from '../../../src/state/slices/finishingSlice';
 import {
-  finishUndone,
+  bottleRestored,
   wearUndone,
 } from '../../../src/state/slices/journalSlice';
 import {
@@ -50,7 +50,7 @@ test.each([
     ...touched,
   });
 
-  user.does(finishUndone(user.finishing().change));
+  user.does(bottleRestored(user.finishing().change));
   expect(user.bottle(low.id)).toEqual(low);
   expect(user.finishing()).toBeUndefined();
 });
@@ -105,7 +105,7 @@ test('a backdated last drop empties the bottle that day, until the wear is undon
 
 test('a late Undo overwrites no edit, and brings back no deleted bottle', () => {
   user.does(markEmpty(low.id));
-  const undo = finishUndone(user.finishing().change);
+  const undo = bottleRestored(user.finishing().change);
   user.savesBottle(low.id, { price: '85' });
   user.does(undo);
   expect(user.bottle(low.id)).toMatchObject({ status: 'empty', price: 85 });
