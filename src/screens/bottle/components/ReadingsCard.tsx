@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Stack';
+import { Text } from '../../../components/ui/Text';
+import type { BottleFacts } from '../../../domain/bottles/facts';
+import { formatDay } from '../../../domain/time/format';
+import { dayOf } from '../../../domain/time/stamp';
+import { removeReading } from '../../../state/thunks/bottles';
+import { space } from '../../../theme/spacing';
+import { useUndoable } from '../hooks/useUndoable';
+
+const SHOWN_AT_FIRST = 5;
+
+export function ReadingsCard({ bottle: { id, readings = [] } }: BottleFacts) {
+  const undoable = useUndoable();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  if (readings.length === 0) {
+    return null;
+  }
+  const newestFirst = readings
+    .map(({ at, pct }, index) => ({ index, pct, day: formatDay(dayOf(at)) }))
+    .reverse();
+
+  return (
+    <Card title="Readings">
+      <View role="list" style={styles.list}>
+        {newestFirst.slice(0, shown).map(({ index, pct, day }) => (
+          <Row key={index} role="listitem">
+            <Row fill wrap gap="sm">
+              <Text variant="strong" style={styles.level}>
+                {pct}%
+              </Text>
+              <Text variant="detail" color="muted">
+                {day}
+              </Text>
+            </Row>
+            {readings.length > 1 && (
+              <IconButton
+                label={`Remove the reading of ${pct}% on ${day}`}
+                icon="trash-can-outline"
+                onPress={() =>
+                  undoable(removeReading(id, index), 'Reading removed')
+                }
+              />
+            )}
+          </Row>
+        ))}
+      </View>
+      {readings.length > shown && (
+        <Button
+          look="text"
+          label={`Show all ${readings.length} readings`}
+          onPress={() => setShown(Infinity)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginRight: -space.md },
+  level: { minWidth: 48 },
+});

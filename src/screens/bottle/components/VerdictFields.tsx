@@ -1,0 +1,48 @@
+import { DateField } from '../../../components/forms/DateField';
+import { Field } from '../../../components/forms/Field';
+import { Segmented } from '../../../components/forms/Segmented';
+import { TextField } from '../../../components/forms/TextField';
+import type { Form } from '../../../components/forms/useDraft';
+import type { FinishValues } from '../../../domain/forms/values';
+import { BUY_AGAIN_NAMES } from '../../../domain/records/names';
+
+type Props = Pick<
+  Form<Omit<FinishValues, 'openBackup'>>,
+  'values' | 'errors' | 'change'
+>;
+
+/** What is asked of an emptied bottle. Every answer can be left out or taken back. */
+export function VerdictFields({ values, errors, change }: Props) {
+  return (
+    <>
+      <DateField
+        label="Emptied on"
+        value={values.emptiedOn}
+        error={errors.emptiedOn}
+        onChange={emptiedOn => change({ emptiedOn })}
+        onClear={() => change({ emptiedOn: undefined })}
+      />
+      <Field label="Buy it again?">
+        <Segmented
+          label="Buy it again?"
+          names={BUY_AGAIN_NAMES}
+          value={values.buyAgain}
+          onChange={answer =>
+            change({
+              buyAgain: answer === values.buyAgain ? undefined : answer,
+            })
+          }
+        />
+      </Field>
+      <TextField
+        multiline
+        hideLabel
+        label="Final note"
+        placeholder="A final note (optional)"
+        value={values.finalNote}
+        error={errors.finalNote}
+        onChange={finalNote => change({ finalNote })}
+      />
+    </>
+  );
+}
