@@ -1,5 +1,7 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
+import { OpeningScreen } from '../../screens/settings/OpeningScreen';
+import { RecoveryScreen } from '../../screens/settings/RecoveryScreen';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectLoadStatus } from '../../state/slices/storageSlice';
 import { loadJournal, saveNow } from '../../state/thunks/storage';
@@ -18,5 +20,8 @@ export function JournalGate({ children }: PropsWithChildren) {
     return () => subscription.remove();
   }, [dispatch]);
 
-  return status === 'ready' ? children : null;
+  if (status === 'idle' || status === 'loading') {
+    return <OpeningScreen />;
+  }
+  return status === 'ready' ? children : <RecoveryScreen fault={status} />;
 }

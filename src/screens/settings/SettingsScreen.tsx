@@ -1,3 +1,34 @@
+import { Flow } from '../../components/layout/Flow';
+import { Screen } from '../../components/layout/Screen';
+import { Scroll } from '../../components/layout/Scroll';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { AboutCard } from './components/AboutCard';
+import { BackupCard } from './components/BackupCard';
+import { DeleteAllCard } from './components/DeleteAllCard';
+import { PreferencesCard } from './components/PreferencesCard';
+
 export function SettingsScreen() {
-  return null;
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title="Settings"
+          subtitle="Private, and kept on this device"
+        />
+      }
+    >
+      <Scroll>
+        <Flow>
+          <>
+            <PreferencesCard />
+            <BackupCard />
+          </>
+          <>
+            <AboutCard />
+            <DeleteAllCard />
+          </>
+        </Flow>
+      </Scroll>
+    </Screen>
+  );
 }

@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { countJournal } from '../../domain/backup/counts';
 import { shiftDay } from '../../domain/time/stamp';
 import { selectToday } from '../slices/todaySlice';
 import type { RootState } from '../store';
@@ -16,9 +15,4 @@ export const selectBackupDue = createSelector(
   [selectUnexportedSince, selectToday],
   (since, today) =>
     since !== undefined && shiftDay(since, DAYS_UNTIL_DUE) <= today,
-);
-
-export const selectRecordCounts = createSelector(
-  [(state: RootState) => state.journal],
-  countJournal,
 );

@@ -3,15 +3,16 @@ import { eraseStorage, storeJournal } from '../persistence/overwrite';
 import { selectLoadStatus } from '../slices/storageSlice';
 import type { AppThunk } from '../store';
 
-/** At launch, and again when the user retries. The outcome is in the load status. */
+/** At launch, and again when the user retries. Resolves with whether it is open. */
 export const loadJournal =
-  (): AppThunk<Promise<void>> =>
+  (): AppThunk<Promise<boolean>> =>
   async (_, getState, { persistence, exportFolder }) => {
     if (!['loading', 'ready'].includes(selectLoadStatus(getState()))) {
       // A shared file has to outlast its share sheet, so it is swept only now.
       exportFolder.clear().catch(() => {});
       await persistence.load();
     }
+    return selectLoadStatus(getState()) === 'ready';
   };
 
 export const saveNow =
