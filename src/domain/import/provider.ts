@@ -1,16 +1,17 @@
 import { z } from 'zod';
 import { LIMITS, line } from '../records/fields';
+import type { Names } from '../records/names';
 
 export interface Provider {
   endpoint: string;
   model: string;
 }
 
-export const PROVIDER_ENDPOINTS = {
-  OpenAI: 'https://api.openai.com/v1',
-  Anthropic: 'https://api.anthropic.com/v1',
-  Gemini: 'https://generativelanguage.googleapis.com/v1beta/openai',
-  OpenRouter: 'https://openrouter.ai/api/v1',
+export const PROVIDER_NAMES: Names<string> = {
+  'https://api.openai.com/v1': 'OpenAI',
+  'https://api.anthropic.com/v1': 'Anthropic',
+  'https://generativelanguage.googleapis.com/v1beta/openai': 'Gemini',
+  'https://openrouter.ai/api/v1': 'OpenRouter',
 };
 
 // No user name, backslash or query: the host that we name must be the one that is called.
@@ -25,7 +26,7 @@ export const connectionSchema = z.object({
   endpoint: line(LIMITS.line)
     .regex(
       ADDRESS,
-      `Use an HTTPS address, such as ${PROVIDER_ENDPOINTS.OpenAI}.`,
+      'Use a plain HTTPS address, such as https://example.com/v1.',
     )
     .overwrite(address => address.replace(/(\/chat\/completions)?\/*$/, '')),
   model: line(LIMITS.line).min(1, 'Enter the name of a model.'),
