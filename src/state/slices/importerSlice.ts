@@ -5,31 +5,41 @@ import type { ImportDraft } from '../../domain/import/importDraft';
 
 export type ImportMode = 'description' | 'json';
 
+export interface Preview {
+  values: PerfumeValues;
+  warnings: string[];
+}
+
 interface Importer {
   mode: ImportMode;
   sources: Record<ImportMode, { text: string; problem?: string }>;
   /** The extraction that is awaited. An answer to any other is dropped. */
   requestId?: string;
-  found: ImportDraft[];
-  /** Which of `found` is shown, as the user has edited it. */
-  preview?: { index: number; values: PerfumeValues };
+  /** Tells a new result from an edit of the last one. */
+  attempt: number;
+  /** One for each perfume that was found, as the user has edited it. */
+  previews: Preview[];
+  chosen?: number;
 }
 
 const initialState: Importer = {
   mode: 'description',
   sources: { description: { text: '' }, json: { text: '' } },
-  found: [],
+  attempt: 0,
+  previews: [],
 };
 
-const previewOf = (found: ImportDraft[], index: number) => ({
-  index,
-  values: perfumeValues(found[index]),
-});
+const chosenIn = ({ previews, chosen }: Importer) =>
+  chosen === undefined ? undefined : previews[chosen];
 
 function show(state: Importer, found: ImportDraft[]) {
   state.requestId = undefined;
-  state.found = found;
-  state.preview = found.length === 1 ? previewOf(found, 0) : undefined;
+  state.attempt++;
+  state.previews = found.map(draft => ({
+    values: perfumeValues(draft),
+    warnings: draft.warnings,
+  }));
+  state.chosen = found.length === 1 ? 0 : undefined;
 }
 
 type ForMode<Payload> = PayloadAction<{ mode: ImportMode } & Payload>;
@@ -57,21 +67,21 @@ export const importerSlice = createSlice({
       show(state, []);
     },
     previewChosen(state, { payload: index }: PayloadAction<number>) {
-      if (index !== state.preview?.index) {
-        state.preview = previewOf(state.found, index);
-      }
+      state.chosen = index;
     },
     previewEdited(state, { payload }: PayloadAction<Partial<PerfumeValues>>) {
-      if (state.preview) {
-        Object.assign(state.preview.values, payload);
+      const preview = chosenIn(state);
+      if (preview) {
+        Object.assign(preview.values, payload);
       }
     },
     // Several perfumes stay at hand, so that the next needs no second request.
     previewAccepted: state =>
-      state.found.length > 1
-        ? { ...state, preview: undefined }
+      state.previews.length > 1
+        ? { ...state, chosen: undefined }
         : { ...initialState, mode: state.mode },
   },
+  selectors: { selectPreview: chosenIn },
 });
 
 export const {
@@ -86,3 +96,4 @@ export const {
 } = importerSlice.actions;
 
 export const selectImporter = importerSlice.selectSlice;
+export const { selectPreview } = importerSlice.selectors;

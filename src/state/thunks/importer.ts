@@ -1,5 +1,4 @@
 import { perfumeValues } from '../../domain/forms/perfumeForm';
-import type { PerfumeValues } from '../../domain/forms/values';
 import { explain, ImportError } from '../../domain/import/importError';
 import { readReply } from '../../domain/import/readReply';
 import { MAX_IMPORT_BYTES, TOO_LARGE } from '../../domain/import/sizeLimit';
@@ -11,6 +10,7 @@ import {
   perfumesFound,
   previewAccepted,
   selectImporter,
+  selectPreview,
   sourceChanged,
 } from '../slices/importerSlice';
 import type { AppThunk } from '../store';
@@ -72,13 +72,15 @@ export const previewFile =
 
 /** Moves the preview into an unsaved Editor form, and gives that form's id. */
 export const acceptPreview =
-  (values: PerfumeValues): AppThunk<string> =>
-  dispatch => {
-    const id = newId();
-    const initial = perfumeValues();
-    dispatch(
-      draftChanged({ kind: 'perfume', id, initial, values, errors: {} }),
-    );
-    dispatch(previewAccepted());
-    return id;
+  (): AppThunk<string | undefined> => (dispatch, getState) => {
+    const values = selectPreview(getState())?.values;
+    if (values) {
+      const id = newId();
+      const initial = perfumeValues();
+      dispatch(
+        draftChanged({ kind: 'perfume', id, initial, values, errors: {} }),
+      );
+      dispatch(previewAccepted());
+      return id;
+    }
   };

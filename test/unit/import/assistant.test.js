@@ -1,6 +1,9 @@
 import { hostOf } from '../../../src/domain/import/provider';
 import { readReply } from '../../../src/domain/import/readReply';
-import { sourceChanged } from '../../../src/state/slices/importerSlice';
+import {
+  selectPreview,
+  sourceChanged,
+} from '../../../src/state/slices/importerSlice';
 import {
   readConnection,
   removeKey,
@@ -124,7 +127,7 @@ describe('a slow extraction', () => {
     const finish = async () => {
       answer(readReply('{"name": "Late"}'));
       await extraction;
-      return app.getState().importer.preview?.values.name;
+      return selectPreview(app.getState())?.values.name;
     };
     return { ...app, extract, finish };
   }
