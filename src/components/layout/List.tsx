@@ -25,6 +25,14 @@ export function List<Item>({ query, cellInset = 0, ...props }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   const firstInView = useRef(0);
 
+  // Rows would keep the heights that they had in a grid. This has to come before
+  // the list's own layout effect, so it cannot be an effect of ours.
+  const columns = useRef(props.numColumns);
+  if (columns.current !== props.numColumns) {
+    columns.current = props.numColumns;
+    list.current?.clearLayoutCacheOnUpdate();
+  }
+
   const settling = useReflow(
     `${pane.contentWidth}×${pane.height}/${props.numColumns}`,
     () => {
