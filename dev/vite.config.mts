@@ -52,7 +52,12 @@ export default defineConfig(({ mode }) => {
       emptyOutDir: true,
       chunkSizeWarningLimit: 4000,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+      rolldownOptions: {
+        input: ['index.html', 'postures/index.html'].map(
+          page => `${import.meta.dirname}/${page}`,
+        ),
+        moduleTypes: { '.js': 'jsx' },
+      },
     },
     server: { host: '127.0.0.1' },
   };
