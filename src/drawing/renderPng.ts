@@ -16,7 +16,7 @@ export function renderPng(
   const { width, height } = IMAGE_SIZES[look.ratio];
   // `MakeOffscreen` would use up one of a browser's 16 WebGL contexts each time.
   return disposing(
-    Skia.Surface.Make(width * scale, height * scale),
+    Skia.Surface.Make(Math.round(width * scale), Math.round(height * scale)),
     surface => {
       const canvas = surface.getCanvas();
       canvas.scale(scale, scale);

@@ -18,7 +18,7 @@ export interface VideoOrder {
   onProgress(fraction: number): void;
 }
 
-export type Setback = 'cancelled' | 'lowStorage' | 'failed';
+type Setback = 'cancelled' | 'lowStorage' | 'failed';
 
 export type VideoOutcome =
   { status: 'finished'; file: MediaFile } | { status: Setback };

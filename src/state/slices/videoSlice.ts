@@ -8,6 +8,8 @@ interface RunningJob {
   cancelling: boolean;
 }
 
+export type ExportStatus = (RunningJob | VideoOutcome)['status'];
+
 interface VideoState {
   kind: VideoKind;
   perfumeIds: string[];
@@ -69,6 +71,9 @@ export const videoSlice = createSlice({
   selectors: {
     selectVideoKind: state => state.kind,
     selectVideoJob: state => state.job,
+    selectExportStatus: ({ job }) => job?.status,
+    selectVideoFile: ({ job }) =>
+      job?.status === 'finished' ? job.file : undefined,
     selectRunningJob: ({ job }) =>
       job?.status === 'running' ? job : undefined,
   },
@@ -85,5 +90,10 @@ export const {
   exportEnded,
 } = videoSlice.actions;
 
-export const { selectVideoKind, selectVideoJob, selectRunningJob } =
-  videoSlice.selectors;
+export const {
+  selectVideoKind,
+  selectVideoJob,
+  selectExportStatus,
+  selectVideoFile,
+  selectRunningJob,
+} = videoSlice.selectors;
