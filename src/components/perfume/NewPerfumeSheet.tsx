@@ -1,0 +1,64 @@
+import { perfumeValues } from '../../domain/forms/perfumeForm';
+import { duplicateWarning } from '../../domain/perfumes/warnings';
+import { OWNERSHIP_NAMES, valuesOf } from '../../domain/records/names';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { savePerfume } from '../../state/thunks/perfumes';
+import { ChoiceChips } from '../forms/ChoiceChips';
+import { TextField } from '../forms/TextField';
+import { useDraft } from '../forms/useDraft';
+import { useOverlay } from '../overlays/contexts';
+import { Sheet } from '../overlays/Sheet';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+interface Props {
+  id: string;
+  onAdded(perfumeId: string): void;
+}
+
+const LINES = { name: 'Name', brand: 'Brand' };
+
+/** Adds a perfume in the middle of something else. Its notes and tags can wait. */
+export function NewPerfumeSheet({ id, onAdded }: Props) {
+  const dispatch = useAppDispatch();
+  const { close } = useOverlay();
+  const form = useDraft('perfume', id, perfumeValues());
+  const warning = useAppSelector(({ journal }) =>
+    duplicateWarning(journal, { ...form.values, id }),
+  );
+
+  const add = () => {
+    if (form.submit(draft => dispatch(savePerfume(id, draft)))) {
+      close();
+      onAdded(id);
+    }
+  };
+
+  return (
+    <Sheet
+      title="New perfume"
+      refusals={form.refusals}
+      onDismiss={async () => (await form.discard()) && close()}
+      footer={<Button label="Add to library" onPress={add} />}
+    >
+      {valuesOf(LINES).map(field => (
+        <TextField
+          key={field}
+          label={LINES[field]}
+          autoCapitalize="words"
+          autoCorrect={false}
+          value={form.values[field]}
+          error={form.errors[field]}
+          onChange={text => form.change({ [field]: text })}
+        />
+      ))}
+      {warning ? <Notice tone="warning" message={warning} /> : null}
+      <ChoiceChips
+        label="Ownership"
+        options={OWNERSHIP_NAMES}
+        value={form.values.ownership}
+        onChange={ownership => form.change({ ownership })}
+      />
+    </Sheet>
+  );
+}

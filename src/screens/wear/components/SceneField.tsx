@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { ChoiceChips } from '../../../components/forms/ChoiceChips';
+import { Field } from '../../../components/forms/Field';
+import { Input } from '../../../components/forms/Input';
+import { Suggestions } from '../../../components/forms/Suggestions';
+import { Chip } from '../../../components/ui/Chip';
+import { usualScenes } from '../../../domain/suggestions/habits';
+import { labelKey, uniqueLabels } from '../../../domain/text/labels';
+import { selectVocabulary } from '../../../state/selectors/suggestions';
+import { selectToday } from '../../../state/slices/todaySlice';
+import { useOnOpening } from '../hooks/useOnOpening';
+import type { WearFields } from './wearFields';
+
+const MOST_OFFERED = 4;
+
+export function SceneField({ values: { scene }, errors, change }: WearFields) {
+  const [typing, setTyping] = useState(false);
+  const usual = useOnOpening(state => {
+    const known = uniqueLabels([
+      ...usualScenes(state.journal.wears, selectToday(state)),
+      ...selectVocabulary(state, 'scenes'),
+    ]);
+    return uniqueLabels([...known.slice(0, MOST_OFFERED), scene]);
+  });
+  const options = typing ? usual : uniqueLabels([...usual, scene]);
+
+  const settleOn = (chosen: string) => {
+    setTyping(false);
+    change({ scene: chosen });
+  };
+  const startTyping = () => {
+    setTyping(true);
+    change({ scene: usual.includes(scene) ? '' : scene });
+  };
+
+  return (
+    <>
+      <ChoiceChips
+        label="Scene"
+        options={options}
+        value={options.find(option => labelKey(option) === labelKey(scene))}
+        error={typing ? undefined : errors.scene}
+        onChange={settleOn}
+        onClear={() => settleOn('')}
+      >
+        {!typing && (
+          <Chip label="+ New" aria-label="New scene" onPress={startTyping} />
+        )}
+      </ChoiceChips>
+      {typing && (
+        <Field hideLabel label="New scene" error={errors.scene}>
+          <Input
+            autoFocus
+            label="New scene"
+            placeholder="New scene, such as Theatre"
+            enterKeyHint="done"
+            value={scene}
+            invalid={Boolean(errors.scene)}
+            onChange={typed => change({ scene: typed })}
+            onSubmitEditing={() => setTyping(false)}
+          />
+          <Suggestions
+            field="scenes"
+            typed={scene}
+            taken={usual}
+            limit={8}
+            onPick={settleOn}
+          />
+        </Field>
+      )}
+    </>
+  );
+}
