@@ -1,9 +1,12 @@
+import { View } from 'react-native';
 import { BottleArt } from '../../../components/bottle/BottleArt';
 import { useBottleFacts } from '../../../components/bottle/useBottleFacts';
 import { CheckRow } from '../../../components/forms/CheckRow';
-import { PickerButton } from '../../../components/forms/PickerButton';
 import { useDialogs } from '../../../components/overlays/useDialogs';
+import { Icon } from '../../../components/ui/Icon';
+import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
 import type { BottleFacts } from '../../../domain/bottles/facts';
 import { describeBottle } from '../../../domain/bottles/wording';
 import type { Wear } from '../../../domain/records/wear';
@@ -13,14 +16,20 @@ import {
   selectBottleFacts,
   selectWearSource,
 } from '../../../state/selectors/bottles';
+import { radius, space } from '../../../theme/spacing';
+import { themedStyles } from '../../../theme/useTheme';
+import { useFontScale } from '../../../theme/useTypography';
 import type { WearFields } from './wearFields';
+
+const PICTURE_HEIGHT = 42;
+const NARROWEST = 180;
 
 const pictureOf = ({ perfume, bottle, level }: BottleFacts) => (
   <BottleArt
     perfume={perfume}
     kind={bottle.kind}
     level={level.pct}
-    height={42}
+    height={PICTURE_HEIGHT}
   />
 );
 
@@ -30,13 +39,14 @@ export function BottleFields({
   change,
   saved,
 }: WearFields & { saved: Wear | undefined }) {
+  const styles = useStyles();
+  const fontScale = useFontScale();
   const store = useAppStore();
   const { choose } = useDialogs();
   const { bottle, choices, canBeLastDrop } = useAppSelector(state =>
     selectWearSource(state, values, saved),
   );
   const facts = useBottleFacts(bottle?.id ?? '');
-  const hasOthers = choices.some(choice => choice !== bottle);
 
   const pickAnother = async () => {
     const bottleId = await choose({
@@ -56,19 +66,15 @@ export function BottleFields({
     }
   };
 
+  const withoutBottle = values.perfumeId
+    ? 'No bottle is recorded for this wear.'
+    : 'Choose a perfume to see its bottle.';
+
+  // Always one row, so that choosing a perfume moves nothing on the sheet.
   return (
-    <>
-      {hasOthers && (
-        <PickerButton
-          label="Bottle"
-          icon="swap-horizontal"
-          placeholder="Choose a bottle"
-          value={bottle && `From your ${describeBottle(bottle)}`}
-          onPress={pickAnother}
-        />
-      )}
-      {facts &&
-        (canBeLastDrop ? (
+    <Row wrap gap="sm" align="stretch">
+      <View style={[styles.source, { flexBasis: NARROWEST * fontScale }]}>
+        {facts && canBeLastDrop ? (
           <CheckRow
             label="This was the last drop"
             note={describeSource(facts)}
@@ -77,10 +83,43 @@ export function BottleFields({
             onChange={lastDrop => change({ lastDrop })}
           />
         ) : (
-          <Text variant="caption" color="muted">
-            {describeSource(facts)}
+          <Row gap="md" style={styles.box}>
+            {facts ? (
+              pictureOf(facts)
+            ) : (
+              <Icon name="bottle-tonic-outline" color="muted" />
+            )}
+            <Text variant="detail" color="muted">
+              {facts ? describeSource(facts) : withoutBottle}
+            </Text>
+          </Row>
+        )}
+      </View>
+      {choices.some(choice => choice !== bottle) && (
+        <Touchable
+          aria-label="Change bottle"
+          onPress={pickAnother}
+          style={[styles.box, styles.change]}
+        >
+          <Icon name="swap-horizontal" color="primary" />
+          <Text variant="tag" color="primary">
+            Change
           </Text>
-        ))}
-    </>
+        </Touchable>
+      )}
+    </Row>
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  source: { flexGrow: 1, flexShrink: 1 },
+  box: {
+    alignItems: 'center',
+    minHeight: PICTURE_HEIGHT + 2 * space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.variant,
+  },
+  change: { justifyContent: 'center', backgroundColor: colors.primaryTint },
+}));

@@ -3,7 +3,7 @@ import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Field } from '../../../components/forms/Field';
 import { Input } from '../../../components/forms/Input';
 import { Suggestions } from '../../../components/forms/Suggestions';
-import { Chip } from '../../../components/ui/Chip';
+import { IconButton } from '../../../components/ui/IconButton';
 import { usualScenes } from '../../../domain/suggestions/habits';
 import { labelKey, uniqueLabels } from '../../../domain/text/labels';
 import { selectVocabulary } from '../../../state/selectors/suggestions';
@@ -44,7 +44,12 @@ export function SceneField({ values: { scene }, errors, change }: WearFields) {
         onClear={() => settleOn('')}
       >
         {!typing && (
-          <Chip label="+ New" aria-label="New scene" onPress={startTyping} />
+          <IconButton
+            look="text"
+            icon="plus-circle-outline"
+            label="New scene"
+            onPress={startTyping}
+          />
         )}
       </ChoiceChips>
       {typing && (

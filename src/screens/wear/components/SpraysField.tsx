@@ -35,7 +35,6 @@ export function SpraysField({ values, errors, change }: WearFields) {
           />
           <Input
             label="Sprays"
-            placeholder="–"
             inputMode="numeric"
             selectTextOnFocus
             value={values.sprays}
