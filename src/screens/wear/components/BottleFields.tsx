@@ -8,7 +8,6 @@ import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { BottleFacts } from '../../../domain/bottles/facts';
-import { describeBottle } from '../../../domain/bottles/wording';
 import type { Wear } from '../../../domain/records/wear';
 import { describeOrigin, describeSource } from '../../../domain/wears/wording';
 import { useAppSelector, useAppStore } from '../../../state/hooks';
