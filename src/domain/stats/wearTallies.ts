@@ -1,10 +1,9 @@
 import { oncePer } from '../cache';
-import { groupBy } from '../groupBy';
 import type { Buckets } from '../journal/buckets';
 import { incremental } from '../journal/incremental';
 import type { Season } from '../records/perfume';
 import type { Wear } from '../records/wear';
-import { addTo, sumCounts, totalOf, type Counts } from './counts';
+import { sumCounts, totalOf, type Counts } from './counts';
 import { wearsWithin, type DayRange, type Period } from './period';
 import { northernSeasonOf } from './season';
 
@@ -27,48 +26,59 @@ const NO_WEARS: WearTallies = {
   byScene: new Map(),
 };
 
-type Sign = 1 | -1;
+const extend = ([bulk, ...since]: Tally, change: Counts): Tally =>
+  bulk ? [bulk, sumCounts([...since, change])] : [change];
 
-function extend(
-  [bulk, ...changes]: Tally,
-  wears: readonly Wear[],
-  sign: Sign,
-): Tally {
-  const change = new Map<string, number>();
-  wears.forEach(wear => addTo(change, wear.perfumeId, sign));
-  return bulk ? [bulk, sumCounts([...changes, change])] : [change];
+function extendEach<Key>(
+  tallies: ReadonlyMap<Key, Tally>,
+  changes: ReadonlyMap<Key, Counts>,
+) {
+  const next = new Map(tallies);
+  changes.forEach((change, key) =>
+    next.set(key, extend(tallies.get(key) ?? [], change)),
+  );
+  return next;
 }
 
-function extendAll(
+function withWears(
   tallies: WearTallies,
   wears: readonly Wear[],
-  sign: Sign,
+  sign: 1 | -1,
 ): WearTallies {
-  function extendEach<Key>(
-    previous: ReadonlyMap<Key, Tally>,
-    keyOf: (wear: Wear) => Key,
-  ) {
-    const next = new Map(previous);
-    groupBy(wears, keyOf).forEach((group, key) =>
-      next.set(key, extend(previous.get(key) ?? [], group, sign)),
-    );
-    return next;
+  if (wears.length === 0) {
+    return tallies;
   }
+  const seasons = new Map<Season, Map<string, number>>();
+  const scenes = new Map<string, Map<string, number>>();
 
-  return wears.length === 0
-    ? tallies
-    : {
-        all: extend(tallies.all, wears, sign),
-        byNorthernSeason: extendEach(tallies.byNorthernSeason, wear =>
-          northernSeasonOf(wear.wornAt),
-        ),
-        byScene: extendEach(tallies.byScene, wear => wear.scene ?? ''),
-      };
+  // It runs twice for every wear in the journal, so it calls nothing of ours.
+  function count<Key>(
+    groups: Map<Key, Map<string, number>>,
+    key: Key,
+    id: string,
+  ) {
+    const counts = groups.get(key);
+    if (counts) {
+      counts.set(id, (counts.get(id) ?? 0) + sign);
+    } else {
+      groups.set(key, new Map([[id, sign]]));
+    }
+  }
+  wears.forEach(({ perfumeId, wornAt, scene = '' }) => {
+    count(seasons, northernSeasonOf(wornAt), perfumeId);
+    count(scenes, scene, perfumeId);
+  });
+
+  return {
+    all: extend(tallies.all, sumCounts([...seasons.values()])),
+    byNorthernSeason: extendEach(tallies.byNorthernSeason, seasons),
+    byScene: extendEach(tallies.byScene, scenes),
+  };
 }
 
 const runningTallies = () =>
   incremental<Wear, WearTallies>(NO_WEARS, (previous, { removed, added }) =>
-    extendAll(extendAll(previous, removed, -1), added, 1),
+    withWears(withWears(previous, removed, -1), added, 1),
   );
 
 // One for each period, so that going back to a period costs only what is new.

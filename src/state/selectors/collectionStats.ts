@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { allIn } from '../../domain/journal/buckets';
+import { allEmpties } from '../../domain/bottles/figures';
 import { bestValues } from '../../domain/stats/bestValue';
 import { emptiesByYear } from '../../domain/stats/emptiesByYear';
 import { mostRebought } from '../../domain/stats/mostRebought';
@@ -22,9 +22,7 @@ export const selectTopList = createSelector(
   topList,
 );
 
-const selectEmpties = createSelector(selectBottleBuckets, bottles =>
-  allIn(bottles).filter(({ status }) => status === 'empty'),
-);
+const selectEmpties = (state: RootState) => allEmpties(state.journal.bottles);
 
 export const selectEmptiesByYear = createSelector(selectEmpties, emptiesByYear);
 

@@ -1,3 +1,4 @@
+import { editJournal } from '../../../src/domain/journal/journal';
 import {
   selectBestValues,
   selectCollectionSummary,
@@ -145,5 +146,19 @@ describe('the empties', () => {
       { currency: 'CHF', perfume: iris, costPerWear: 5, wears: 1 },
     ]);
     expect(leftOut).toBe(3);
+  });
+
+  it('cost less per wear once a forgotten wear is added', () => {
+    const bottle = anEmpty(cedar, { price: 90 });
+    const [logged, forgotten] = ['04', '05'].map(month =>
+      aWear(cedar, `2026-${month}-12T09:00:00+02:00`, { bottleId: bottle.id }),
+    );
+    const costIn = journal => selectBestValues({ journal }).best[0].costPerWear;
+    const { journal } = stateWith({ bottles: [bottle], wears: [logged] });
+
+    expect(costIn(journal)).toBe(90);
+    expect(costIn(editJournal(journal, { wears: { put: [forgotten] } }))).toBe(
+      45,
+    );
   });
 });
