@@ -3,6 +3,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { AboutCard } from './components/AboutCard';
+import { AssistantCard } from './components/AssistantCard';
 import { BackupCard } from './components/BackupCard';
 import { DeleteAllCard } from './components/DeleteAllCard';
 import { PreferencesCard } from './components/PreferencesCard';
@@ -24,6 +25,7 @@ export function SettingsScreen() {
             <BackupCard />
           </>
           <>
+            <AssistantCard />
             <AboutCard />
             <DeleteAllCard />
           </>

@@ -1,10 +1,15 @@
 import { perfumeValues } from '../../../src/domain/forms/perfumeForm';
 import { emptyJournal } from '../../../src/domain/journal/journal';
+import { providerSaved } from '../../../src/state/slices/assistantSlice';
 import {
   draftChanged,
   draftClosed,
 } from '../../../src/state/slices/draftsSlice';
 import { perfumeSaved } from '../../../src/state/slices/journalSlice';
+import {
+  searchTyped,
+  sortChosen,
+} from '../../../src/state/slices/librarySlice';
 import { exportBackup } from '../../../src/state/thunks/backup';
 import { deleteAllData } from '../../../src/state/thunks/storage';
 import { memoryDocuments } from '../../support/backups';
@@ -15,6 +20,7 @@ import { aJournal, aPerfume } from '../../support/records';
 const DRAFTS = 'device/drafts';
 const perfume = aPerfume();
 const journal = aJournal({ perfumes: [perfume] });
+const provider = { endpoint: 'https://ai.example/v1', model: 'small' };
 const initial = perfumeValues(perfume);
 const draft = {
   kind: 'perfume',
@@ -58,9 +64,10 @@ describe('an unsaved form', () => {
   });
 
   test('never enters a backup, and nor does the AI provider', async () => {
+    store.dispatch(providerSaved(provider));
     await store.dispatch(exportBackup());
     expect(services.documents.saved[0].text).not.toMatch(
-      /night train|the-key|endpoint|model/,
+      /night train|the-key|ai\.example|small/,
     );
   });
 
@@ -85,6 +92,18 @@ describe('an unsaved form', () => {
 
     expect(state.journal).toEqual(journal);
     expect(state.drafts).toEqual({});
+  });
+});
+
+test('the sort order and the AI provider are remembered, and a search is not', async () => {
+  store.dispatch(sortChosen('rating'));
+  store.dispatch(searchTyped('vetiver'));
+  store.dispatch(providerSaved(provider));
+  await settle();
+
+  expect(await relaunch()).toMatchObject({
+    library: { search: '', display: { sort: 'rating' } },
+    assistant: { provider },
   });
 });
 
