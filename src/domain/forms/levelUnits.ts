@@ -22,8 +22,7 @@ export function levelUnits(sizeMl: number | undefined): LevelUnits {
   if (!sizeMl) {
     return { percent };
   }
-  const mlAt = (pct: number) =>
-    Math.min(sizeMl, Math.round(sizeMl * pct) / 100);
+  const mlAt = (pct: number) => Number(((sizeMl * pct) / 100).toPrecision(10));
   const ofAll = `of ${formatMl(sizeMl)}`;
   return {
     percent: { ...percent, explain: pct => `${formatMl(mlAt(pct))} ${ofAll}` },

@@ -10,6 +10,7 @@ import {
 } from '../../components/navigation/routes';
 import { useLeaveWhen } from '../../components/navigation/useLeaveWhen';
 import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
 import {
   notOwnedWarning,
   offersToMarkOwned,
@@ -19,6 +20,7 @@ import { saveBottle } from '../../state/thunks/bottles';
 import { ContentsFields } from './components/ContentsFields';
 import { DeleteBottleButton } from './components/DeleteBottleButton';
 import { PurchaseFields } from './components/PurchaseFields';
+import { VerdictFields } from './components/VerdictFields';
 import { useBottleForm } from './hooks/useBottleForm';
 
 export function BottleEditorScreen() {
@@ -31,6 +33,10 @@ export function BottleEditorScreen() {
   if (!perfume) {
     return null;
   }
+
+  // For a bottle that this Save empties, the finishing sheet asks instead.
+  const wasEmptiedEarlier =
+    settled.status === 'empty' && (!saved || saved.status === 'empty');
 
   const save = () => {
     if (form.submit(state => dispatch(saveBottle(bottleId, state)))) {
@@ -58,7 +64,14 @@ export function BottleEditorScreen() {
           />
         )}
         <Flow>
-          <ContentsFields form={form} settled={settled} />
+          <>
+            <ContentsFields form={form} settled={settled} />
+            {wasEmptiedEarlier && (
+              <Card title="Last word">
+                <VerdictFields {...form} />
+              </Card>
+            )}
+          </>
           <>
             <PurchaseFields {...form} />
             {saved && <DeleteBottleButton bottleId={bottleId} />}

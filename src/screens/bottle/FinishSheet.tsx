@@ -23,13 +23,14 @@ export function FinishSheet() {
   if (!finishing || !facts) {
     return null;
   }
-  const { values, errors } = finishing;
+  const { values, errors, refusals } = finishing;
   const change = (answers: Partial<FinishValues>) =>
     dispatch(finishEdited(answers));
   const done = () => dispatch(saveFinish());
 
   return (
     <Sheet
+      refusals={refusals}
       onDismiss={done}
       footer={
         <Row gap="sm">

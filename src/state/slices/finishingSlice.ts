@@ -11,10 +11,11 @@ import {
 } from './journalSlice';
 
 /** The bottle that was just emptied, and the answers given so far. */
-export interface Finishing {
+interface Finishing {
   change: BottleChange;
   values: FinishValues;
   errors: FormErrors<FinishValues>;
+  refusals: number;
 }
 
 const initialState: { open?: Finishing } = {};
@@ -26,7 +27,7 @@ export const finishingSlice = createSlice({
     bottleEmptied(_, { payload: change }: PayloadAction<BottleChange>) {
       const { emptiedOn, buyAgain, finalNote = '' } = change.after;
       const values = { emptiedOn, buyAgain, finalNote, openBackup: false };
-      return { open: { change, values, errors: {} } };
+      return { open: { change, values, errors: {}, refusals: 0 } };
     },
     finishEdited({ open }, { payload }: PayloadAction<Partial<FinishValues>>) {
       if (open) {
@@ -37,6 +38,7 @@ export const finishingSlice = createSlice({
     finishRefused({ open }, { payload }: PayloadAction<Finishing['errors']>) {
       if (open) {
         open.errors = payload;
+        open.refusals += 1;
       }
     },
   },

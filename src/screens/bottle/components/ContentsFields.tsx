@@ -11,7 +11,6 @@ import {
   BOTTLE_KIND_NAMES,
   BOTTLE_STATUS_NAMES,
 } from '../../../domain/records/names';
-import { VerdictFields } from './VerdictFields';
 
 interface Props {
   form: Form<BottleValues>;
@@ -71,7 +70,6 @@ export function ContentsFields({ form, settled }: Props) {
           onClear={() => change({ openedOn: undefined })}
         />
       )}
-      {settled.status === 'empty' && <VerdictFields {...form} />}
     </Card>
   );
 }

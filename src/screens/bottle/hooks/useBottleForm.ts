@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDraft } from '../../../components/forms/useDraft';
 import { bottleValues } from '../../../domain/forms/bottleForm';
 import { settleLevel } from '../../../domain/forms/bottleLevel';
@@ -13,6 +14,7 @@ import { selectDraft } from '../../../state/slices/draftsSlice';
 /** `perfume` is undefined once the bottle or the perfume has been deleted. */
 export function useBottleForm(id: string, preset?: Partial<BottleValues>) {
   const saved = useAppSelector(state => selectBottle(state, id));
+  const [isNew] = useState(!saved);
   const currency = useAppSelector(selectSettings).defaultCurrency;
   const initial = saved
     ? bottleValues(saved)
@@ -23,7 +25,7 @@ export function useBottleForm(id: string, preset?: Partial<BottleValues>) {
     selectDraft(state, { kind: 'bottle', id }),
   );
   const perfume = useAppSelector(state =>
-    selectPerfume(state, form.values.perfumeId),
+    saved || isNew ? selectPerfume(state, form.values.perfumeId) : undefined,
   );
   const settled = settleLevel(draft ?? { initial, values: initial }, saved);
 
