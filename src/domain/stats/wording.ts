@@ -4,12 +4,18 @@ import { counted, dotted } from '../text/wording';
 import type { EmptiesOfYear } from './emptiesByYear';
 import type { Rebought } from './mostRebought';
 import { PERIOD_PHRASES, type Period } from './period';
+import type { WearBar } from './wearBars';
 
 export const WISHLIST_LEFT_OUT = 'Wishlist not included';
 
 /** "311 wears in the last year". */
 export const describeWears = (wears: number, period: Period): string =>
-  `${counted(wears, 'wear')} ${PERIOD_PHRASES[period]}`;
+  wears === 0 && period === 'all'
+    ? 'No wears yet'
+    : `${wears > 0 ? counted(wears, 'wear') : 'No wears'} ${PERIOD_PHRASES[period]}`;
+
+export const describeScentType = ({ scentType }: WearBar) =>
+  scentType && `most often ${scentType}`;
 
 export const describeYear = ({ year }: EmptiesOfYear): string =>
   String(year ?? 'No date');
