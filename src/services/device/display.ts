@@ -1,11 +1,11 @@
-import { Appearance, Dimensions } from 'react-native';
-import type { Settings } from '../../domain/records/settings';
-import type { Fold } from '../display';
+import { AccessibilityInfo, Appearance, Dimensions } from 'react-native';
+import type { Fold } from '../../domain/layout/layout';
+import type { Display } from '../display';
 import { createSignal } from '../signal';
 import { keyboardHeight } from './keyboardHeight';
 import NativeHinge from './specs/NativeHinge';
 
-export const display = {
+export const display: Display = {
   // iOS has no such module, and so never reports a fold.
   fold: createSignal<Fold | undefined>(undefined, report => {
     NativeHinge?.onChange(({ fold }) => report(fold));
@@ -17,6 +17,8 @@ export const display = {
     ),
   ),
   keyboardHeight,
-  applyTheme: (theme: Settings['theme']) =>
+  moveFocusInto: view =>
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  applyTheme: theme =>
     Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };
