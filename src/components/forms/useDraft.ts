@@ -31,6 +31,14 @@ export interface Form<Values> {
   discard(): Promise<boolean>;
 }
 
+export const DISCARD_QUESTION = {
+  title: 'Discard changes?',
+  message: 'What you entered here has not been saved.',
+  cancel: 'Keep editing',
+  confirm: 'Discard',
+  danger: true,
+};
+
 /** A record's form. It enters the store with its first change, and so outlives the app. */
 export function useDraft<Kind extends DraftKind>(
   kind: Kind,
@@ -98,15 +106,7 @@ export function useDraft<Kind extends DraftKind>(
     },
 
     async discard() {
-      const agreed =
-        !isUnsaved() ||
-        (await confirm({
-          title: 'Discard changes?',
-          message: 'What you entered here has not been saved.',
-          cancel: 'Keep editing',
-          confirm: 'Discard',
-          danger: true,
-        }));
+      const agreed = !isUnsaved() || (await confirm(DISCARD_QUESTION));
       if (agreed) {
         close();
       }

@@ -7,7 +7,10 @@ export interface Difference<Item> {
   added: readonly Item[];
 }
 
-function onlyIn<Item>(buckets: Buckets<Item>, other: Buckets<Item>): Item[] {
+export function onlyIn<Item>(
+  buckets: Buckets<Item>,
+  other: Buckets<Item>,
+): Item[] {
   return Object.keys(buckets)
     .filter(key => buckets[key] !== other[key])
     .flatMap(key => {

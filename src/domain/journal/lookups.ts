@@ -1,8 +1,7 @@
-import { groupBy } from '../groupBy';
-import { mergeSorted } from '../mergeSorted';
 import type { Bottle } from '../records/bottle';
 import type { Perfume } from '../records/perfume';
 import type { Wear } from '../records/wear';
+import { regroup, type Groups } from '../regroup';
 import { compareText } from '../text/fold';
 import type { Identified } from './buckets';
 import { incremental } from './incremental';
@@ -25,30 +24,8 @@ const indexById = <Item extends Identified>() =>
 const indexByPerfume = <Item extends { perfumeId: string }>(
   compare: (a: Item, b: Item) => number,
 ) =>
-  incremental<Item, ReadonlyMap<string, readonly Item[]>>(
-    new Map(),
-    (previous, { removed, added }) => {
-      const index = new Map(previous);
-      const gone = new Set(removed);
-      const arriving = groupBy(added, item => item.perfumeId);
-      const touched = new Set([
-        ...removed.map(item => item.perfumeId),
-        ...arriving.keys(),
-      ]);
-      for (const perfumeId of touched) {
-        const items = mergeSorted(
-          (previous.get(perfumeId) ?? []).filter(item => !gone.has(item)),
-          arriving.get(perfumeId) ?? [],
-          compare,
-        );
-        if (items.length > 0) {
-          index.set(perfumeId, items);
-        } else {
-          index.delete(perfumeId);
-        }
-      }
-      return index;
-    },
+  incremental<Item, Groups<string, Item>>(new Map(), (previous, difference) =>
+    regroup(previous, difference, item => item.perfumeId, compare),
   );
 
 // An undated bottle has always been there. Same-day ones go by their first reading.

@@ -10,6 +10,9 @@ const sortKey = oncePer(
     `${fold(`${name}\n${brand}`).replace(/\d+/g, digits => digits.padStart(6, '0'))}\n${id}`,
 );
 
+export const compareByName = (a: Perfume, b: Perfume): number =>
+  compareText(sortKey(a), sortKey(b));
+
 export const perfumesByName = incremental<Perfume, readonly Perfume[]>(
   [],
   (previous, { removed, added }) => {
@@ -17,7 +20,7 @@ export const perfumesByName = incremental<Perfume, readonly Perfume[]>(
     return mergeSorted(
       previous.filter(perfume => !gone.has(perfume)),
       added,
-      (a, b) => compareText(sortKey(a), sortKey(b)),
+      compareByName,
     );
   },
 );
