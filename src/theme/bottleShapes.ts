@@ -4,7 +4,7 @@ import type { BottleKind } from '../domain/records/bottle';
 export const BOTTLE_BOX = { width: 70, height: 100 } as const;
 
 /** SVG path data, which both the screens and the share images can draw. */
-export interface BottleShape {
+interface BottleShape {
   cap: string;
   collar: string;
   glass: string;

@@ -2,7 +2,7 @@ import type { Bottle } from '../records/bottle';
 import { formatDay } from '../time/format';
 import type { Day } from '../time/stamp';
 
-export type BottleDate = 'acquiredOn' | 'openedOn' | 'emptiedOn' | 'partedOn';
+type BottleDate = 'acquiredOn' | 'openedOn' | 'emptiedOn' | 'partedOn';
 
 // Emptying and parting both end a bottle's life, so neither comes first.
 const lifeOf = (bottle: Bottle) => ({

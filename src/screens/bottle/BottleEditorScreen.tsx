@@ -1,3 +1,4 @@
+import { useDeleteBottle } from '../../components/bottle/useDeleteBottle';
 import { CheckRow } from '../../components/forms/CheckRow';
 import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import { Flow } from '../../components/layout/Flow';
@@ -18,7 +19,6 @@ import {
 import { useAppDispatch } from '../../state/hooks';
 import { saveBottle } from '../../state/thunks/bottles';
 import { ContentsFields } from './components/ContentsFields';
-import { DeleteBottleButton } from './components/DeleteBottleButton';
 import { PurchaseFields } from './components/PurchaseFields';
 import { VerdictFields } from './components/VerdictFields';
 import { useBottleForm } from './hooks/useBottleForm';
@@ -26,6 +26,7 @@ import { useBottleForm } from './hooks/useBottleForm';
 export function BottleEditorScreen() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const deleteBottle = useDeleteBottle();
   const { bottleId, preset } = useParams<'BottleEditor'>();
   const { form, saved, perfume, settled } = useBottleForm(bottleId, preset);
   useLeaveGuard(form);
@@ -74,7 +75,14 @@ export function BottleEditorScreen() {
           </>
           <>
             <PurchaseFields {...form} />
-            {saved && <DeleteBottleButton bottleId={bottleId} />}
+            {saved && (
+              <Button
+                look="danger"
+                icon="trash-can-outline"
+                label="Delete bottle"
+                onPress={() => deleteBottle(bottleId)}
+              />
+            )}
           </>
         </Flow>
       </Scroll>

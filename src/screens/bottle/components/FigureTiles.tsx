@@ -18,7 +18,7 @@ export function FigureTiles(facts: BottleFacts) {
     <Row wrap gap="md" align="stretch">
       <Tile
         label="Wears"
-        value={formatNumber(wears)}
+        value={wears > 0 ? formatNumber(wears) : 'None logged'}
         icon="spray"
         tone="primary"
       />

@@ -17,7 +17,8 @@ const SHOWN_AT_FIRST = 5;
 export function ReadingsCard({ bottle: { id, readings = [] } }: BottleFacts) {
   const undoable = useUndoable();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  if (readings.length === 0) {
+  // The only reading of a past empty is the day it was typed in.
+  if (readings.every(({ pct }) => pct === 0)) {
     return null;
   }
   const newestFirst = readings
