@@ -21,16 +21,11 @@ test.beforeEach(async ({ page }) => {
   await goTo(page, 'Settings');
 });
 
-const untilStored = words =>
-  expect
-    .poll(async () => JSON.stringify(await storage.rows()))
-    .toContain(words);
-
 test('my preferences are still there at the next launch', async ({ page }) => {
   await tap(page, 'Dark', 'Southern', 'Default currency: EUR');
   await field(page, 'Search').fill('zealand');
   await tap(page, /^NZD/);
-  await untilStored('NZD');
+  await storage.untilItHolds('NZD');
   await page.reload();
   await goTo(page, 'Settings');
 
@@ -44,7 +39,7 @@ test('a month of unexported changes marks the tab, until I export', async ({
 }) => {
   await pickFile(page, 'Import backup', format1);
   await tap(page, 'Merge');
-  await untilStored('Cedar Dusk');
+  await storage.untilItHolds('Cedar Dusk');
   const dot = control(page, 'Settings').getByRole('img');
   await expect(dot).toHaveCount(0);
 

@@ -1,3 +1,5 @@
+import { expect } from './app';
+
 /** Call before `openApp`. Faults and damage then last through a reload. */
 export async function faultyStorage(page) {
   await page.addInitScript(() => {
@@ -24,14 +26,23 @@ export async function faultyStorage(page) {
 
   const set = call => state =>
     page.evaluate(entry => sessionStorage.setItem(...entry), [call, state]);
+  const rows = () =>
+    page.evaluate(() =>
+      window.realStorage.getAllKeys().then(window.realStorage.getMany),
+    );
+  const keysHolding = async words =>
+    Object.entries(await rows())
+      .filter(([, row]) => row.includes(words))
+      .map(([key]) => key);
+
   return {
     /** Each takes `works`, `fails` or `stalls`. */
     reading: set('getMany'),
     writing: set('setMany'),
-    rows: () =>
-      page.evaluate(() =>
-        window.realStorage.getAllKeys().then(window.realStorage.getMany),
-      ),
+    rows,
+    keysHolding,
+    untilItHolds: words =>
+      expect.poll(() => keysHolding(words)).not.toEqual([]),
     overwrite: rows =>
       page.evaluate(entries => window.realStorage.setMany(entries), rows),
   };
