@@ -24,11 +24,9 @@ export function SettingsScreen() {
             <PreferencesCard />
             <BackupCard />
           </>
-          <>
-            <AssistantCard />
-            <AboutCard />
-            <DeleteAllCard />
-          </>
+          <AssistantCard />
+          <AboutCard />
+          <DeleteAllCard />
         </Flow>
       </Scroll>
     </Screen>

@@ -43,7 +43,7 @@ export async function faultyStorage(page) {
     keysHolding,
     untilItHolds: words =>
       expect.poll(() => keysHolding(words)).not.toEqual([]),
-    overwrite: rows =>
-      page.evaluate(entries => window.realStorage.setMany(entries), rows),
+    overwrite: damaged =>
+      page.evaluate(entries => window.realStorage.setMany(entries), damaged),
   };
 }
