@@ -1,3 +1,4 @@
+import { dayGone } from '../bottles/onHand';
 import type { Buckets } from '../journal/buckets';
 import { incremental } from '../journal/incremental';
 import type { Bottle } from '../records/bottle';
@@ -22,10 +23,14 @@ export const UNDATED = 0;
 
 const NO_BOTTLES: readonly Bottle[] = [];
 
-function byYear(
-  hasMoved: (bottle: Bottle) => boolean,
-  dayOf: (bottle: Bottle) => Day | undefined,
-) {
+export const dayMoved = (
+  movement: Movement,
+  bottle: Bottle,
+): Day | undefined =>
+  movement === 'acquired' ? bottle.acquiredOn : dayGone(bottle);
+
+function byYear(movement: Movement, hasMoved: (bottle: Bottle) => boolean) {
+  const dayOf = (bottle: Bottle) => dayMoved(movement, bottle);
   const yearMoved = (bottle: Bottle) => {
     const day = dayOf(bottle);
     return day ? yearOf(day) : UNDATED;
@@ -49,17 +54,11 @@ function byYear(
 
 /** The bottles that came or went in each year, newest first. */
 export const BY_YEAR = {
-  acquired: byYear(
-    () => true,
-    bottle => bottle.acquiredOn,
-  ),
-  emptied: byYear(
-    ({ status }) => status === 'empty',
-    bottle => bottle.emptiedOn,
-  ),
+  acquired: byYear('acquired', () => true),
+  emptied: byYear('emptied', ({ status }) => status === 'empty'),
   parted: byYear(
+    'parted',
     ({ status, parted }) => status !== 'empty' && parted !== undefined,
-    bottle => bottle.parted?.on,
   ),
 };
 
@@ -76,6 +75,14 @@ export const inAndOut = (bottles: Buckets<Bottle>, year: number): InAndOut => ({
   emptied: amountOf(movedIn(bottles, 'emptied', year)),
   parted: amountOf(movedIn(bottles, 'parted', year)),
 });
+
+/** From 0 to 1: by ml, or by count when one of them has no size to compare. */
+export function shareOfMost(figures: InAndOut, movement: Movement): number {
+  const amounts = Object.values(figures);
+  const byMl = amounts.every(({ count, ml }) => ml || count === 0);
+  const measure = ({ count, ml = 0 }: Amount) => (byMl ? ml : count);
+  return measure(figures[movement]) / (Math.max(...amounts.map(measure)) || 1);
+}
 
 /** This year and every one in which a bottle came or went, newest first. */
 export function activeYears(bottles: Buckets<Bottle>, today: Day): number[] {

@@ -1,24 +1,29 @@
 import { kindOf, type Bottle, type BottleKind } from '../records/bottle';
+import type { Names } from '../records/names';
 import type { Groups } from '../regroup';
+import { sectionsOf, type Section } from './sections';
 
-export interface Shelf {
-  year: number;
-  empties: readonly Bottle[];
-}
+/** A year's empties. */
+export type Shelf = Section<number, Bottle>;
 
-/** With no kind chosen, any will do. */
-export const isOfKind = (bottle: Bottle, kinds: readonly BottleKind[]) =>
-  kinds.length === 0 || kinds.includes(kindOf(bottle));
+export type KindFilter = BottleKind | 'any';
+
+export const KIND_FILTER_NAMES: Names<KindFilter> = {
+  any: 'All kinds',
+  bottle: 'Bottles',
+  decant: 'Decants',
+  sample: 'Samples',
+};
+
+export const isOfKind = (bottle: Bottle, kind: KindFilter): boolean =>
+  kind === 'any' || kind === kindOf(bottle);
 
 /** Newest year first, and the undated last. */
 export const shelvesOf = (
   years: Groups<number, Bottle>,
-  kinds: readonly BottleKind[] = [],
+  kind: KindFilter,
 ): Shelf[] =>
-  [...years]
-    .map(([year, all]) => ({
-      year,
-      empties: all.filter(bottle => isOfKind(bottle, kinds)),
-    }))
-    .filter(({ empties }) => empties.length > 0)
-    .sort((a, b) => b.year - a.year);
+  sectionsOf(
+    [...years.keys()].sort((a, b) => b - a),
+    year => years.get(year)?.filter(bottle => isOfKind(bottle, kind)),
+  );

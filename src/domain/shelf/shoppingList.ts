@@ -2,14 +2,15 @@ import { isLow, levelOf } from '../bottles/estimate';
 import { bottlesOnHand } from '../bottles/figures';
 import type { Journal } from '../journal/journal';
 import { bottlesOf } from '../journal/lookups';
-import type { Bottle, BottleKind } from '../records/bottle';
-import type { Names } from '../records/names';
+import type { Bottle } from '../records/bottle';
+import { valuesOf, type Names } from '../records/names';
 import type { Perfume } from '../records/perfume';
 import { regroup, type Groups } from '../regroup';
 import { compareText } from '../text/fold';
 import { compareByName } from './byName';
 import { perfumeByPerfume } from './perfumeByPerfume';
-import { isOfKind } from './shelves';
+import { sectionsOf } from './sections';
+import { isOfKind, type KindFilter } from './shelves';
 
 export type Need = 'gone' | 'low' | 'stocked' | 'maybe';
 
@@ -29,7 +30,7 @@ export interface Wanted {
   empties: readonly Bottle[];
 }
 
-export type ShoppingList = Groups<Need, Wanted>;
+type ShoppingList = Groups<Need, Wanted>;
 
 function needFor(journal: Journal, { id }: Perfume): Need {
   const onHand = bottlesOnHand(journal, id);
@@ -69,14 +70,13 @@ export const shoppingListOf = perfumeByPerfume<Wanted, ShoppingList>(
     ),
 );
 
-/** Those that were emptied as one of these kinds, each going by that empty. */
-export const wantedAs = (
-  list: readonly Wanted[],
-  kinds: readonly BottleKind[],
-): readonly Wanted[] =>
-  kinds.length === 0
-    ? list
-    : list.flatMap(wanted => {
-        const bottle = wanted.empties.find(empty => isOfKind(empty, kinds));
-        return bottle ? { ...wanted, bottle } : [];
-      });
+/** Those that were emptied as this kind, most needed first. */
+export const wantedAs = (list: ShoppingList, kind: KindFilter) =>
+  sectionsOf(valuesOf(NEED_NAMES), need =>
+    kind === 'any'
+      ? list.get(need)
+      : list.get(need)?.flatMap(wanted => {
+          const bottle = wanted.empties.find(empty => isOfKind(empty, kind));
+          return bottle ? { ...wanted, bottle } : [];
+        }),
+  );

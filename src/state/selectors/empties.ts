@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { wearsFrom } from '../../domain/bottles/figures';
+import { countIn } from '../../domain/journal/buckets';
 import type { Bottle } from '../../domain/records/bottle';
-import { valuesOf } from '../../domain/records/names';
 import { amountOf } from '../../domain/shelf/amount';
 import {
   activeYears,
@@ -11,16 +11,15 @@ import {
   type Movement,
 } from '../../domain/shelf/movements';
 import { shelvesOf } from '../../domain/shelf/shelves';
-import {
-  NEED_NAMES,
-  shoppingListOf,
-  wantedAs,
-} from '../../domain/shelf/shoppingList';
+import { shoppingListOf, wantedAs } from '../../domain/shelf/shoppingList';
 import { yearOf } from '../../domain/time/stamp';
 import { selectChosenYear, selectEmptiesFilters } from '../slices/shelfSlice';
 import { selectToday } from '../slices/todaySlice';
 import type { RootState } from '../store';
 import { selectBottleBuckets } from './buckets';
+
+export const selectHasBottles = (state: RootState) =>
+  countIn(selectBottleBuckets(state)) > 0;
 
 export const selectMoved = (
   state: RootState,
@@ -47,15 +46,15 @@ export const selectShownYear = (state: RootState): number =>
 const selectEmptied = (state: RootState) =>
   BY_YEAR.emptied(selectBottleBuckets(state));
 
-const selectKinds = (state: RootState) => selectEmptiesFilters(state).kinds;
+const selectKind = (state: RootState) => selectEmptiesFilters(state).kind;
 
 export const selectShelves = createSelector(selectEmptied, years =>
-  shelvesOf(years),
+  shelvesOf(years, 'any'),
 );
 
 export const selectShownShelves = createSelector(
   selectEmptied,
-  selectKinds,
+  selectKind,
   shelvesOf,
 );
 
@@ -66,12 +65,17 @@ export const selectAmountEmptied = createSelector(selectEmptied, years =>
 export const selectWearCountFrom = (state: RootState, bottle: Bottle) =>
   wearsFrom(state.journal, bottle).length;
 
-/** Most needed first, and the maybes last. */
-export const selectShoppingList = createSelector(
+const selectWanted = createSelector(
   (state: RootState) => shoppingListOf(state.journal),
-  selectKinds,
-  (list, kinds) =>
-    valuesOf(NEED_NAMES)
-      .map(need => ({ need, wanted: wantedAs(list.get(need) ?? [], kinds) }))
-      .filter(({ wanted }) => wanted.length > 0),
+  selectKind,
+  wantedAs,
+);
+
+export const selectMaybeCount = (state: RootState) =>
+  selectWanted(state).find(({ key }) => key === 'maybe')?.items.length ?? 0;
+
+export const selectShoppingList = createSelector(
+  selectWanted,
+  (state: RootState) => selectEmptiesFilters(state).maybes,
+  (sections, maybes) => sections.filter(({ key }) => maybes || key !== 'maybe'),
 );

@@ -1,10 +1,16 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { valuesOf } from '../../domain/records/names';
 import { paceUpTo } from '../../domain/shelf/pace';
-import { supplyOf } from '../../domain/shelf/supply';
+import { sectionsOf } from '../../domain/shelf/sections';
+import { STANDING_NAMES, supplyOf } from '../../domain/shelf/supply';
 import { selectToday } from '../slices/todaySlice';
 import type { RootState } from '../store';
 
 export const selectSupply = (state: RootState) => supplyOf(state.journal);
+
+export const selectHoldings = createSelector(selectSupply, ({ groups }) =>
+  sectionsOf(valuesOf(STANDING_NAMES), standing => groups.get(standing)),
+);
 
 const paceUpToToday = lruMemoize(paceUpTo);
 

@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { BLANK_PAST_EMPTY } from '../../domain/forms/pastEmptyForm';
 import type { FormErrors, PastEmptyValues } from '../../domain/forms/values';
-import type { BottleKind } from '../../domain/records/bottle';
+import type { KindFilter } from '../../domain/shelf/shelves';
 import { journalReplaced } from './journalSlice';
 
 interface EmptiesFilters {
-  kinds: BottleKind[];
+  kind: KindFilter;
   /** Turns the shelves into the shopping list. */
   buyAgain: boolean;
   maybes: boolean;
@@ -25,7 +25,7 @@ interface ShelfState {
 }
 
 const initialState: ShelfState = {
-  filters: { kinds: [], buyAgain: false, maybes: false },
+  filters: { kind: 'any', buyAgain: false, maybes: false },
   pastEmpty: { values: BLANK_PAST_EMPTY, errors: {}, refusals: 0 },
 };
 
@@ -59,7 +59,7 @@ export const shelfSlice = createSlice({
       pastEmpty.errors = payload;
       pastEmpty.refusals++;
     },
-    pastEmptyClosed(shelf) {
+    pastEmptyStarted(shelf) {
       shelf.pastEmpty = initialState.pastEmpty;
     },
   },
@@ -78,7 +78,7 @@ export const {
   allEmptiesShown,
   pastEmptyEdited,
   pastEmptyRefused,
-  pastEmptyClosed,
+  pastEmptyStarted,
 } = shelfSlice.actions;
 
 export const { selectChosenYear, selectEmptiesFilters, selectPastEmpty } =

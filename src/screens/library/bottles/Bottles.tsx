@@ -1,0 +1,27 @@
+import { useSelection } from '../../../components/navigation/selection';
+import { STANDING_NAMES } from '../../../domain/shelf/supply';
+import { useAppSelector } from '../../../state/hooks';
+import { selectHoldings } from '../../../state/selectors/supply';
+import { CardSections } from '../sections/CardSections';
+import { BottleCard } from './BottleCard';
+import { NoBottles } from './NoBottles';
+import { SupplyTiles } from './SupplyTiles';
+
+export function Bottles() {
+  const sections = useAppSelector(selectHoldings);
+  const { bottleId } = useSelection();
+
+  return sections.length === 0 ? (
+    <NoBottles />
+  ) : (
+    <CardSections
+      header={<SupplyTiles />}
+      sections={sections}
+      titles={STANDING_NAMES}
+      keyOf={({ bottle }) => bottle.id}
+      cardFor={({ bottle }) => (
+        <BottleCard bottleId={bottle.id} selected={bottle.id === bottleId} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { ChoiceChips } from '../../../components/forms/ChoiceChips';
+import { TextField } from '../../../components/forms/TextField';
+import type { Form } from '../../../components/forms/useDraft';
+import { Chip, ChipRow } from '../../../components/ui/Chip';
+import { Notice } from '../../../components/ui/Notice';
+import { Column } from '../../../components/ui/Stack';
+import type { PastEmptyValues } from '../../../domain/forms/values';
+import { duplicateWarning } from '../../../domain/perfumes/warnings';
+import { OWNERSHIP_NAMES } from '../../../domain/records/names';
+import { namedLike } from '../../../domain/shelf/namedLike';
+import { dotted, spoken } from '../../../domain/text/wording';
+import { useAppSelector } from '../../../state/hooks';
+import { selectSortedPerfumes } from '../../../state/selectors/library';
+
+export type PastEmptyFields = Pick<
+  Form<PastEmptyValues>,
+  'values' | 'errors' | 'change'
+>;
+
+export function NewPerfumeFields({
+  values,
+  errors,
+  change,
+  placeholder,
+}: PastEmptyFields & { placeholder: string }) {
+  const isNamed = values.name.trim() !== '';
+  const library = useAppSelector(state => selectSortedPerfumes(state, 'name'));
+  const alike = isNamed ? namedLike(library, values.name) : [];
+  const warning = useAppSelector(
+    state => isNamed && duplicateWarning(state.journal, { ...values, id: '' }),
+  );
+
+  const properName = (field: 'name' | 'brand') =>
+    ({
+      value: values[field],
+      error: errors[field],
+      autoCapitalize: 'words',
+      autoCorrect: false,
+      onChange: (text: string) => change({ [field]: text }),
+    }) as const;
+
+  return (
+    <>
+      <Column>
+        <TextField
+          label="Name"
+          placeholder={placeholder}
+          {...properName('name')}
+        />
+        <ChipRow>
+          {alike.map(({ id, name, brand }) => (
+            <Chip
+              key={id}
+              label={dotted(name, brand)}
+              aria-label={`Use ${spoken(name, brand)}`}
+              onPress={() => change({ perfumeId: id })}
+            />
+          ))}
+        </ChipRow>
+      </Column>
+      {isNamed && (
+        <>
+          <TextField label="Brand" {...properName('brand')} />
+          {warning && <Notice tone="warning" message={warning} />}
+          <ChoiceChips
+            label="Do you own it now?"
+            hint="It joins your library with this badge."
+            options={OWNERSHIP_NAMES}
+            value={values.ownership}
+            error={errors.ownership}
+            onChange={ownership => change({ ownership })}
+          />
+        </>
+      )}
+    </>
+  );
+}

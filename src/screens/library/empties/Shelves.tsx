@@ -1,0 +1,40 @@
+import { usePane } from '../../../components/layout/contexts';
+import { useSelection } from '../../../components/navigation/selection';
+import { columnsIn } from '../../../domain/layout/pane';
+import { useAppSelector } from '../../../state/hooks';
+import { selectShownShelves } from '../../../state/selectors/empties';
+import { useFontScale } from '../../../theme/useTypography';
+import { SectionGrid } from '../sections/SectionGrid';
+import { EmptyBottle } from './EmptyBottle';
+import { NoMatches } from './NoMatches';
+import { ShelfHeading } from './ShelfHeading';
+import { ShelfSlot } from './ShelfSlot';
+import { YearCard } from './YearCard';
+
+const NARROWEST_SLOT = 96;
+
+export function Shelves() {
+  const shelves = useAppSelector(selectShownShelves);
+  const { bottleId } = useSelection();
+  const columns = columnsIn(usePane(), {
+    narrowest: NARROWEST_SLOT * Math.min(useFontScale(), 1.5),
+    most: 8,
+    gap: 0,
+  }).widths.length;
+
+  return (
+    <SectionGrid
+      header={<YearCard />}
+      whenEmpty={<NoMatches />}
+      sections={shelves}
+      columns={columns}
+      keyOf={bottle => bottle.id}
+      headingFor={shelf => <ShelfHeading shelf={shelf} />}
+      cellFor={(bottle, place, count) => (
+        <ShelfSlot place={place} count={count} columns={columns}>
+          <EmptyBottle bottle={bottle} selected={bottle.id === bottleId} />
+        </ShelfSlot>
+      )}
+    />
+  );
+}

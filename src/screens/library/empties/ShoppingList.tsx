@@ -1,0 +1,57 @@
+import { useSelection } from '../../../components/navigation/selection';
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
+import { NEED_NAMES } from '../../../domain/shelf/shoppingList';
+import { counted } from '../../../domain/text/wording';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import {
+  selectMaybeCount,
+  selectShoppingList,
+} from '../../../state/selectors/empties';
+import {
+  emptiesFiltered,
+  selectEmptiesFilters,
+} from '../../../state/slices/shelfSlice';
+import { CardSections } from '../sections/CardSections';
+import { NoMatches } from './NoMatches';
+import { WantedCard } from './WantedCard';
+
+export function ShoppingList() {
+  const dispatch = useAppDispatch();
+  const sections = useAppSelector(selectShoppingList);
+  const maybeCount = useAppSelector(selectMaybeCount);
+  const { maybes } = useAppSelector(selectEmptiesFilters);
+  const { bottleId } = useSelection();
+
+  return (
+    <CardSections
+      header={
+        sections.length > 0 ? (
+          <Text variant="detail" color="muted">
+            Your shopping list. Adding a bottle ticks its perfume off.
+          </Text>
+        ) : undefined
+      }
+      sections={sections}
+      titles={NEED_NAMES}
+      keyOf={({ perfume }) => perfume.id}
+      cardFor={({ perfume, bottle }) => (
+        <WantedCard
+          perfume={perfume}
+          bottle={bottle}
+          selected={bottle.id === bottleId}
+        />
+      )}
+      whenEmpty={<NoMatches />}
+      footer={
+        maybeCount > 0 ? (
+          <Button
+            look="text"
+            label={`${maybes ? 'Hide' : 'Show'} ${counted(maybeCount, 'maybe')}`}
+            onPress={() => dispatch(emptiesFiltered({ maybes: !maybes }))}
+          />
+        ) : undefined
+      }
+    />
+  );
+}

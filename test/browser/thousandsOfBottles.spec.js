@@ -1,0 +1,59 @@
+import { aPerfume } from '../support/records';
+import { anEmpty, anOpenBottle } from '../support/shelf';
+import { control, expect, openApp, tap, test, text } from './support/app';
+import { halfFold } from './support/window';
+
+const perfumes = Array.from({ length: 4000 }, (_, index) =>
+  aPerfume({ name: `No. ${index}` }),
+);
+const bottles = perfumes.flatMap((perfume, index) => [
+  anOpenBottle(perfume, 1 + (index % 100)),
+  anEmpty(perfume, `${2016 + (index % 10)}-06-01`),
+]);
+
+const drawn = page => control(page, /^No\. /);
+
+/** The name of the highest bottle that nothing covers. */
+const topmost = page =>
+  drawn(page).evaluateAll(all =>
+    all
+      .map(element => ({ element, box: element.getBoundingClientRect() }))
+      .filter(({ element, box }) =>
+        element.contains(document.elementFromPoint(box.x + 20, box.y + 20)),
+      )
+      .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)[0]
+      ?.element.getAttribute('aria-label'),
+  );
+
+for (const [view, subtitle] of [
+  ['Bottles', '4,000 bottles on hand'],
+  ['Empties', '4,000 emptied bottles'],
+]) {
+  test(`${view} draws few of 8,000 bottles, and keeps its place as the columns change`, async ({
+    page,
+  }) => {
+    await openApp(page, { journal: { perfumes, bottles } });
+    await tap(page, view);
+    await expect(text(page, subtitle)).toBeVisible();
+    await drawn(page).first().hover();
+    const first = await topmost(page);
+    expect(await drawn(page).count()).toBeLessThan(60);
+
+    await page.mouse.wheel(0, 50_000);
+    await expect(control(page, first)).toHaveCount(0);
+    await expect.poll(() => topmost(page)).toBeDefined();
+    expect(await drawn(page).count()).toBeLessThan(60);
+
+    const inView = control(page, await topmost(page));
+    for (const [width, height] of [
+      [590, 800],
+      [1280, 800],
+      [320, 700],
+    ]) {
+      await page.setViewportSize({ width, height });
+      await expect(inView).toBeInViewport();
+    }
+    await halfFold(page, 'horizontal', { width: 883, height: 1100 });
+    await expect(inView).toBeInViewport();
+  });
+}
