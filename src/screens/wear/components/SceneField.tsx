@@ -3,6 +3,7 @@ import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Field } from '../../../components/forms/Field';
 import { Input } from '../../../components/forms/Input';
 import { Suggestions } from '../../../components/forms/Suggestions';
+import { usePane } from '../../../components/layout/contexts';
 import { IconButton } from '../../../components/ui/IconButton';
 import { usualScenes } from '../../../domain/suggestions/habits';
 import { labelKey, uniqueLabels } from '../../../domain/text/labels';
@@ -11,17 +12,21 @@ import { selectToday } from '../../../state/slices/todaySlice';
 import { useOnOpening } from '../hooks/useOnOpening';
 import type { WearFields } from './wearFields';
 
-const MOST_OFFERED = 4;
+const CHIP_WIDTH = 70;
 
 export function SceneField({ values: { scene }, errors, change }: WearFields) {
   const [typing, setTyping] = useState(false);
-  const usual = useOnOpening(state => {
-    const known = uniqueLabels([
+  const known = useOnOpening(state =>
+    uniqueLabels([
       ...usualScenes(state.journal.wears, selectToday(state)),
       ...selectVocabulary(state, 'scenes'),
-    ]);
-    return uniqueLabels([...known.slice(0, MOST_OFFERED), scene]);
-  });
+    ]),
+  );
+  // About a line of them, with room left for the + button.
+  const usual = known.slice(
+    0,
+    Math.floor(usePane().contentWidth / CHIP_WIDTH) - 1,
+  );
   const options = typing ? usual : uniqueLabels([...usual, scene]);
 
   const settleOn = (chosen: string) => {
