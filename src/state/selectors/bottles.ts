@@ -1,18 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { levelOf } from '../../domain/bottles/estimate';
 import { factsOf } from '../../domain/bottles/facts';
 import { placeAmongEmpties } from '../../domain/bottles/figures';
 import { stockOf } from '../../domain/bottles/stock';
 import type { WearValues } from '../../domain/forms/values';
 import { wearSource } from '../../domain/forms/wearSource';
-import type { Bottle } from '../../domain/records/bottle';
 import type { Wear } from '../../domain/records/wear';
 import type { Day } from '../../domain/time/stamp';
 import { selectToday } from '../slices/todaySlice';
 import type { RootState } from '../store';
-
-export const selectLevel = (state: RootState, bottle: Bottle) =>
-  levelOf(state.journal, bottle);
 
 export const selectStock = (state: RootState, perfumeId: string) =>
   stockOf(state.journal, perfumeId);
