@@ -2,6 +2,7 @@ import { Flow } from '../../components/layout/Flow';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
 import { TOP_LISTS } from '../../domain/stats/topLists';
+import { BestEmptiesCard } from './components/BestEmptiesCard';
 import { EmptiesCard } from './components/EmptiesCard';
 import { RankingCard } from './components/RankingCard';
 import { ScenesCard } from './components/ScenesCard';
@@ -20,6 +21,7 @@ export function StatsScreen() {
           <SeasonsCard />
           <ScenesCard />
           <EmptiesCard />
+          <BestEmptiesCard />
           {TOP_LISTS.map(list => (
             <TopListCard key={list} list={list} />
           ))}

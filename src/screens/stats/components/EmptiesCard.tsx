@@ -8,8 +8,6 @@ import { formatNumber } from '../../../domain/text/wording';
 import { useAppSelector } from '../../../state/hooks';
 import { selectEmptiesByYear } from '../../../state/selectors/collectionStats';
 import { kindColors } from '../../../theme/illustration';
-import { BestValues } from './BestValues';
-import { MostRebought } from './MostRebought';
 import { StatsCard, type Hint } from './StatsCard';
 
 const HINT: Hint = {
@@ -45,8 +43,6 @@ export function EmptiesCard() {
         ))}
         <Legend names={BOTTLE_KIND_NAMES} colors={kindColors} />
       </Column>
-      <MostRebought />
-      <BestValues />
     </StatsCard>
   );
 }

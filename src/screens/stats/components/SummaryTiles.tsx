@@ -10,15 +10,13 @@ import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectCollectionSummary } from '../../../state/selectors/collectionStats';
 import { viewChosen } from '../../../state/slices/librarySlice';
 
-const UNKNOWN = 'None yet';
-
 export function SummaryTiles() {
   const dispatch = useAppDispatch();
   const openInLibrary = useOpenInLibrary();
   const { owned, emptied, spent, unpriced, averageRating } = useAppSelector(
     selectCollectionSummary,
   );
-  const [mainSpend = UNKNOWN, ...otherSpend] = spent.map(
+  const [mainSpend = 'No prices', ...otherSpend] = spent.map(
     ({ amount, currency }) => formatMoney(amount, currency),
   );
 
@@ -57,7 +55,7 @@ export function SummaryTiles() {
         />
         <Tile
           label="Average rating"
-          value={averageRating ? formatNumber(averageRating) : UNKNOWN}
+          value={averageRating ? formatNumber(averageRating) : 'No ratings'}
           icon="star-outline"
           tone="info"
         />
