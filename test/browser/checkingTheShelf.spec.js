@@ -45,8 +45,8 @@ test('Bottles shows what is on hand, lowest first, and how long it lasts', async
     /Cedar DuskAbout 62%.*Runs out around/,
     /Fig & SaltSealed/,
   ]);
-  await expect(page.getByLabel('Left in all: About 34 ml')).toBeVisible();
-  await expect(page.getByLabel('Enough for: About 4 months')).toBeVisible();
+  await expect(text(page, 'About 34 ml left')).toBeVisible();
+  await expect(text(page, 'Enough for about 4 months')).toBeVisible();
   await expect(text(page, 'Left out: 1 bottle without a size.')).toBeVisible();
 });
 
@@ -79,5 +79,5 @@ test('a first bottle is added from the empty view', async ({ page }) => {
   await tap(page, 'Save');
 
   await expect(control(page, /^Cedar Dusk, Sealed, 50 ml/)).toBeVisible();
-  await expect(page.getByLabel('Left in all: 50 ml')).toBeVisible();
+  await expect(text(page, /^50 ml left/)).toBeVisible();
 });

@@ -27,7 +27,7 @@ const topmost = page =>
 
 for (const [view, subtitle] of [
   ['Bottles', '4,000 bottles on hand'],
-  ['Empties', '4,000 emptied bottles'],
+  ['Empties', '4,000 empties'],
 ]) {
   test(`${view} draws few of 8,000 bottles, and keeps its place as the columns change`, async ({
     page,

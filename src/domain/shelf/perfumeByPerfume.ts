@@ -1,32 +1,22 @@
 import { oncePer } from '../cache';
-import type { Difference } from '../journal/incremental';
+import type { Buckets } from '../journal/buckets';
+import { onlyIn, type Difference } from '../journal/incremental';
 import type { Journal } from '../journal/journal';
-import {
-  bottlesByPerfume,
-  findPerfume,
-  perfumesById,
-  wearsByPerfume,
-} from '../journal/lookups';
+import { findPerfume } from '../journal/lookups';
 import type { Perfume } from '../records/perfume';
 
-type Index = ReadonlyMap<string, unknown>;
+type Records = Pick<Journal, 'perfumes' | 'bottles' | 'wears'>;
 
-const indexesOf = ({ perfumes, bottles, wears }: Journal): Index[] => [
-  perfumesById(perfumes),
-  bottlesByPerfume(bottles),
-  wearsByPerfume(wears),
-];
+const NO_RECORDS: Records = { perfumes: {}, bottles: {}, wears: {} };
 
-function changedIds(before: Index[], after: Index[]): Set<string> {
-  const ids = new Set<string>();
-  after.forEach((index, place) => {
-    const old = before[place];
-    if (index !== old) {
-      index.forEach((records, id) => old?.get(id) === records || ids.add(id));
-      old?.forEach((_, id) => index.has(id) || ids.add(id));
-    }
-  });
-  return ids;
+const changed = <Item>(a: Buckets<Item>, b: Buckets<Item>): Item[] =>
+  onlyIn(a, b).concat(onlyIn(b, a));
+
+function perfumesTouched(a: Records, b: Records): string[] {
+  const ids = new Set(changed(a.perfumes, b.perfumes).map(({ id }) => id));
+  changed(a.bottles, b.bottles).forEach(bottle => ids.add(bottle.perfumeId));
+  changed(a.wears, b.wears).forEach(wear => ids.add(wear.perfumeId));
+  return [...ids];
 }
 
 /**
@@ -39,11 +29,10 @@ export function perfumeByPerfume<Part, Value>(
   update: (previous: Value, difference: Difference<Part>) => Value,
 ): (journal: Journal) => Value {
   const parts = new Map<string, readonly Part[]>();
-  let last = { indexes: [] as Index[], value: empty };
+  let last = { records: NO_RECORDS, value: empty };
 
   return oncePer(journal => {
-    const indexes = indexesOf(journal);
-    const ids = [...changedIds(last.indexes, indexes)];
+    const ids = perfumesTouched(last.records, journal);
     const theirParts = () => ids.flatMap(id => parts.get(id) ?? []);
 
     const removed = theirParts();
@@ -61,7 +50,7 @@ export function perfumeByPerfume<Part, Value>(
       removed.length + added.length > 0
         ? update(last.value, { removed, added })
         : last.value;
-    last = { indexes, value };
+    last = { records: journal, value };
     return value;
   });
 }

@@ -8,54 +8,45 @@ import type { Supply } from './supply';
 const CENTURY = 100 * 365;
 const ROUNDED_FROM_ML = 10;
 
-interface Figure {
-  value: string;
-  note: string;
-}
-
-function volumeOf({ sums }: Supply): Figure {
+function volumeOf({ sums }: Supply): string {
   const ml = toMl(sums.microlitres);
-  const roughly = Number(
-    ml < ROUNDED_FROM_ML ? ml.toPrecision(2) : ml.toFixed(),
-  );
-  return {
-    value: sums.estimated > 0 ? `About ${formatMl(roughly)}` : formatMl(ml),
-    note: `in ${counted(sums.count - sums.unsized, 'bottle')}`,
-  };
+  const roughly =
+    ml < ROUNDED_FROM_ML ? Number(ml.toPrecision(2)) : Math.round(ml);
+  return sums.estimated > 0
+    ? `About ${formatMl(roughly)} left`
+    : `${formatMl(ml)} left`;
 }
 
-function lastingOf({ sums }: Supply, { microlitresADay, since }: Pace): Figure {
-  const days = sums.microlitres / microlitresADay;
-  return {
-    value: days > CENTURY ? 'Over 100 years' : `About ${describeSpan(days)}`,
-    note: since
-      ? `at your pace since ${formatDay(since)}`
-      : 'at the last year’s pace',
-  };
+function lastingOf({ sums }: Supply, pace: Pace | undefined): string {
+  if (!pace) {
+    return 'Log a few weeks of wears to see how long that lasts.';
+  }
+  const days = sums.microlitres / pace.microlitresADay;
+  const span =
+    days > CENTURY ? 'over 100 years' : `about ${describeSpan(days)}`;
+  return pace.since
+    ? `Enough for ${span} at your pace since ${formatDay(pace.since)}.`
+    : `Enough for ${span} at the last year’s pace.`;
 }
 
-function footnoteOf({ sums }: Supply, pace: Pace | undefined) {
-  const leftOut = [
+function leftOutOf({ sums }: Supply, pace: Pace | undefined) {
+  const parts = [
     sums.unsized && `${counted(sums.unsized, 'bottle')} without a size`,
     pace?.leftOut &&
       `${counted(pace.leftOut, 'wear')} without a bottle of known size`,
   ].filter(Boolean);
-  const sentences = [
-    leftOut.length > 0 && `Left out: ${leftOut.join(', and ')}.`,
-    !pace && 'Log a few weeks of wears to see how long that lasts.',
-  ];
-  return sentences.filter(Boolean).join(' ') || undefined;
+  return parts.length > 0 ? `Left out: ${parts.join(', and ')}.` : undefined;
 }
 
 /** How much is left and how long it lasts, as far as either is known. */
 export const describeSupply = (
   supply: Supply,
   pace: Pace | undefined,
-): { volume?: Figure; lasting?: Figure; footnote?: string } =>
+): { volume?: string; lasting: string; leftOut?: string } =>
   supply.sums.unsized === supply.sums.count
-    ? { footnote: 'Give a bottle its size to see how much you have in all.' }
+    ? { lasting: 'Give your bottles a size to see how much is left in all.' }
     : {
         volume: volumeOf(supply),
-        lasting: pace && lastingOf(supply, pace),
-        footnote: footnoteOf(supply, pace),
+        lasting: lastingOf(supply, pace),
+        leftOut: leftOutOf(supply, pace),
       };

@@ -64,12 +64,12 @@ describe('what is on hand', () => {
       perfumes: [cedar],
       bottles: [anOpenBottle(cedar, 22, { id: 'decant', sizeMl: 5 })],
     });
-    expect(totalsOf(user).volume.value).toBe('1.1 ml');
+    expect(totalsOf(user).volume).toBe('1.1 ml left');
 
     user.savesWear('today', { perfumeId: cedar.id, sprays: '3' });
 
     expect(groupsOf(user)).toEqual([['low', ['decant']]]);
-    expect(totalsOf(user).volume.value).toBe('About 0.85 ml');
+    expect(totalsOf(user).volume).toBe('About 0.85 ml left');
   });
 });
 
@@ -93,16 +93,15 @@ describe('the totals', () => {
     ]);
 
     expect(totals).toEqual({
-      volume: { value: '100 ml', note: 'in 1 bottle' },
-      lasting: { value: 'About 2 years', note: 'at the last year’s pace' },
+      volume: '100 ml left',
+      lasting: 'Enough for about 2 years at the last year’s pace.',
     });
   });
 
   test('do not take a young journal for a year of wearing little', () => {
-    expect(totalsAfter(dailyWears(finished, 20, TODAY)).lasting).toEqual({
-      value: 'About 13 months',
-      note: 'at your pace since 30 Apr 2026',
-    });
+    expect(totalsAfter(dailyWears(finished, 20, TODAY)).lasting).toBe(
+      'Enough for about 13 months at your pace since 30 Apr 2026.',
+    );
   });
 
   test.each([
@@ -110,15 +109,12 @@ describe('the totals', () => {
     ['four wears', dailyWears(finished, 4, '2026-01-10')],
     ['under two weeks of wears', dailyWears(finished, 13, TODAY)],
   ])('make no forecast from %s', (_, wears) => {
-    const { lasting, footnote } = totalsAfter(wears);
-
-    expect(lasting).toBeUndefined();
-    expect(footnote).toMatch(/^Log a few weeks of wears/);
+    expect(totalsAfter(wears).lasting).toMatch(/^Log a few weeks of wears/);
   });
 
   test('say how many bottles and wears they left out', () => {
     const unsized = anOpenBottle(cedar, 50);
-    const { volume, footnote } = totalsAfter(
+    const { volume, leftOut } = totalsAfter(
       [
         ...dailyWears(finished, 20, TODAY),
         ...dailyWears(unsized, 2, TODAY),
@@ -127,8 +123,8 @@ describe('the totals', () => {
       [unsized],
     );
 
-    expect(volume).toEqual({ value: '100 ml', note: 'in 1 bottle' });
-    expect(footnote).toBe(
+    expect(volume).toBe('100 ml left');
+    expect(leftOut).toBe(
       'Left out: 1 bottle without a size, and 3 wears without a bottle of known size.',
     );
   });
@@ -136,7 +132,9 @@ describe('the totals', () => {
   test('show no volume, rather than 0 ml, when no bottle has a size', () => {
     const user = aCollector({ perfumes: [cedar], bottles: [aBottle(cedar)] });
 
-    expect(Object.keys(totalsOf(user))).toEqual(['footnote']);
+    expect(totalsOf(user)).toEqual({
+      lasting: 'Give your bottles a size to see how much is left in all.',
+    });
   });
 
   test('move on at midnight', () => {
@@ -145,9 +143,9 @@ describe('the totals', () => {
       bottles: [sealed, finished],
       wears: dailyWears(finished, 5, '2025-05-24'),
     });
-    expect(totalsOf(user).lasting.value).toBe('About 80 years');
+    expect(totalsOf(user).lasting).toMatch('about 80 years');
 
     user.does(dayChanged('2026-05-20'));
-    expect(totalsOf(user).lasting).toBeUndefined();
+    expect(totalsOf(user).lasting).toMatch(/^Log a few weeks/);
   });
 });

@@ -5,7 +5,7 @@ import { selectHoldings } from '../../../state/selectors/supply';
 import { CardSections } from '../sections/CardSections';
 import { BottleCard } from './BottleCard';
 import { NoBottles } from './NoBottles';
-import { SupplyTiles } from './SupplyTiles';
+import { SupplyCard } from './SupplyCard';
 
 export function Bottles() {
   const sections = useAppSelector(selectHoldings);
@@ -15,7 +15,7 @@ export function Bottles() {
     <NoBottles />
   ) : (
     <CardSections
-      header={<SupplyTiles />}
+      header={<SupplyCard />}
       sections={sections}
       titles={STANDING_NAMES}
       keyOf={({ bottle }) => bottle.id}

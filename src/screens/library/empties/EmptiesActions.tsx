@@ -5,7 +5,7 @@ import { UNDATED } from '../../../domain/shelf/movements';
 import { counted } from '../../../domain/text/wording';
 import { useAppSelector } from '../../../state/hooks';
 import { selectShelves } from '../../../state/selectors/empties';
-import { useAddPastEmpty } from './useAddPastEmpty';
+import { useAddPastEmpty } from './past/useAddPastEmpty';
 
 const SHARE = 'Share a year’s shelf';
 

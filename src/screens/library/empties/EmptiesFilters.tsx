@@ -1,4 +1,3 @@
-import { Band } from '../../../components/layout/Band';
 import { useDialogs } from '../../../components/overlays/useDialogs';
 import { Chip, ChipRow } from '../../../components/ui/Chip';
 import { valuesOf } from '../../../domain/records/names';
@@ -25,24 +24,22 @@ export function EmptiesFilters() {
   }
 
   return (
-    <Band>
-      <ChipRow>
-        <Chip
-          label={KIND_FILTER_NAMES[kind]}
-          aria-label={`Kind: ${KIND_FILTER_NAMES[kind]}`}
-          icon="chevron-down"
-          look={kind === 'any' ? 'quiet' : 'primary'}
-          onPress={chooseKind}
-        />
-        <Chip
-          role="checkbox"
-          label="Would buy again"
-          aria-checked={buyAgain}
-          icon={buyAgain ? 'check' : 'repeat'}
-          look={buyAgain ? 'primary' : 'quiet'}
-          onPress={() => dispatch(emptiesFiltered({ buyAgain: !buyAgain }))}
-        />
-      </ChipRow>
-    </Band>
+    <ChipRow>
+      <Chip
+        label={KIND_FILTER_NAMES[kind]}
+        aria-label={`Kind: ${KIND_FILTER_NAMES[kind]}`}
+        icon="chevron-down"
+        look={kind === 'any' ? 'quiet' : 'primary'}
+        onPress={chooseKind}
+      />
+      <Chip
+        role="checkbox"
+        label="Would buy again"
+        aria-checked={buyAgain}
+        icon={buyAgain ? 'check' : 'repeat'}
+        look={buyAgain ? 'primary' : 'quiet'}
+        onPress={() => dispatch(emptiesFiltered({ buyAgain: !buyAgain }))}
+      />
+    </ChipRow>
   );
 }

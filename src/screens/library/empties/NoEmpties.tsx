@@ -3,8 +3,8 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { useAppSelector } from '../../../state/hooks';
 import { selectHasBottles } from '../../../state/selectors/empties';
-import { useAddPastEmpty } from './useAddPastEmpty';
-import { YearCard } from './YearCard';
+import { useAddPastEmpty } from './past/useAddPastEmpty';
+import { YearCard } from './year/YearCard';
 
 export function NoEmpties() {
   return (

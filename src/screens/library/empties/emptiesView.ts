@@ -14,7 +14,7 @@ export const emptiesView: ViewParts = {
       : [];
     return amount.count === 0
       ? 'Nothing emptied yet'
-      : dotted(counted(amount.count, 'emptied bottle'), ...volume);
+      : dotted(counted(amount.count, 'empty', 'empties'), ...volume);
   },
   Actions: EmptiesActions,
   Body: Empties,

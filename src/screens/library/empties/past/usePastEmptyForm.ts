@@ -1,28 +1,21 @@
-import { useOverlay } from '../../../components/overlays/contexts';
-import { showToast } from '../../../components/overlays/toast';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { BLANK_PAST_EMPTY } from '../../../domain/forms/pastEmptyForm';
+import { DISCARD_QUESTION } from '../../../../components/forms/useDraft';
+import { useOverlay } from '../../../../components/overlays/contexts';
+import { showToast } from '../../../../components/overlays/toast';
+import { useDialogs } from '../../../../components/overlays/useDialogs';
+import { BLANK_PAST_EMPTY } from '../../../../domain/forms/pastEmptyForm';
 import {
   changedFields,
   type PastEmptyValues,
-} from '../../../domain/forms/values';
-import { yearOf } from '../../../domain/time/stamp';
-import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+} from '../../../../domain/forms/values';
+import { yearOf } from '../../../../domain/time/stamp';
+import { useAppDispatch, useAppSelector } from '../../../../state/hooks';
 import {
   allEmptiesShown,
   pastEmptyEdited,
   pastEmptyRefused,
   selectPastEmpty,
-} from '../../../state/slices/shelfSlice';
-import { savePastEmpty } from '../../../state/thunks/bottles';
-
-const DISCARD_QUESTION = {
-  title: 'Discard this empty?',
-  message: 'It has not been added to your shelf.',
-  cancel: 'Keep editing',
-  confirm: 'Discard',
-  danger: true,
-};
+} from '../../../../state/slices/shelfSlice';
+import { savePastEmpty } from '../../../../state/thunks/bottles';
 
 export function usePastEmptyForm(bottleId: string) {
   const dispatch = useAppDispatch();

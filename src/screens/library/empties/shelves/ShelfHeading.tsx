@@ -1,15 +1,15 @@
-import { Row } from '../../../components/ui/Stack';
-import { Heading, Text } from '../../../components/ui/Text';
-import { amountOf } from '../../../domain/shelf/amount';
-import type { Shelf } from '../../../domain/shelf/shelves';
+import { Row } from '../../../../components/ui/Stack';
+import { Heading, Text } from '../../../../components/ui/Text';
+import { amountOf } from '../../../../domain/shelf/amount';
+import type { Shelf } from '../../../../domain/shelf/shelves';
 import {
   describeAmount,
   describeMovement,
   describeUnsized,
-} from '../../../domain/shelf/wording';
-import { dotted } from '../../../domain/text/wording';
-import { radius, space } from '../../../theme/spacing';
-import { themedStyles } from '../../../theme/useTheme';
+} from '../../../../domain/shelf/wording';
+import { dotted } from '../../../../domain/text/wording';
+import { radius, space } from '../../../../theme/spacing';
+import { themedStyles } from '../../../../theme/useTheme';
 
 /** The top of a year's card. Its slots draw the rest. */
 export function ShelfHeading({ shelf }: { shelf: Shelf }) {

@@ -1,11 +1,11 @@
-import { DateField } from '../../../components/forms/DateField';
-import { Field } from '../../../components/forms/Field';
-import { Segmented } from '../../../components/forms/Segmented';
-import { TextField } from '../../../components/forms/TextField';
-import { Sheet } from '../../../components/overlays/Sheet';
-import { Button } from '../../../components/ui/Button';
-import { understoodSize } from '../../../domain/forms/typedAmounts';
-import { BOTTLE_KIND_NAMES } from '../../../domain/records/names';
+import { DateField } from '../../../../components/forms/DateField';
+import { Field } from '../../../../components/forms/Field';
+import { Segmented } from '../../../../components/forms/Segmented';
+import { TextField } from '../../../../components/forms/TextField';
+import { Sheet } from '../../../../components/overlays/Sheet';
+import { Button } from '../../../../components/ui/Button';
+import { understoodSize } from '../../../../domain/forms/typedAmounts';
+import { BOTTLE_KIND_NAMES } from '../../../../domain/records/names';
 import { PerfumeChoice } from './PerfumeChoice';
 import { usePastEmptyForm } from './usePastEmptyForm';
 

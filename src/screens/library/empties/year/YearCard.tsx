@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Text } from '../../../components/ui/Text';
-import { MOVEMENTS, UNDATED } from '../../../domain/shelf/movements';
-import { describeUndated } from '../../../domain/shelf/wording';
-import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { Card } from '../../../../components/ui/Card';
+import { IconButton } from '../../../../components/ui/IconButton';
+import { Text } from '../../../../components/ui/Text';
+import { MOVEMENTS, UNDATED } from '../../../../domain/shelf/movements';
+import { describeUndated } from '../../../../domain/shelf/wording';
+import { useAppDispatch, useAppSelector } from '../../../../state/hooks';
 import {
   selectActiveYears,
   selectInAndOut,
   selectShownYear,
-} from '../../../state/selectors/empties';
-import { yearChosen } from '../../../state/slices/shelfSlice';
-import { space, TOUCH_TARGET } from '../../../theme/spacing';
+} from '../../../../state/selectors/empties';
+import { yearChosen } from '../../../../state/slices/shelfSlice';
+import { space, TOUCH_TARGET } from '../../../../theme/spacing';
 import { MovementBar } from './MovementBar';
 
 export function YearCard() {

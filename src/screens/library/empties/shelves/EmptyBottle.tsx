@@ -1,19 +1,19 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { BottleArt } from '../../../components/bottle/BottleArt';
-import { useAppNavigation } from '../../../components/navigation/routes';
-import { Icon } from '../../../components/ui/Icon';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { describeBottle } from '../../../domain/bottles/wording';
-import type { Bottle } from '../../../domain/records/bottle';
-import { counted, dotted, spoken } from '../../../domain/text/wording';
-import { formatLongDay, shortMonthName } from '../../../domain/time/format';
-import { useAppSelector } from '../../../state/hooks';
-import { selectWearCountFrom } from '../../../state/selectors/empties';
-import { selectPerfume } from '../../../state/selectors/records';
-import { radius, space } from '../../../theme/spacing';
-import { themedStyles } from '../../../theme/useTheme';
+import { BottleArt } from '../../../../components/bottle/BottleArt';
+import { useAppNavigation } from '../../../../components/navigation/routes';
+import { Icon } from '../../../../components/ui/Icon';
+import { Text } from '../../../../components/ui/Text';
+import { Touchable } from '../../../../components/ui/Touchable';
+import { describeBottle } from '../../../../domain/bottles/wording';
+import type { Bottle } from '../../../../domain/records/bottle';
+import { counted, dotted, spoken } from '../../../../domain/text/wording';
+import { formatLongDay, shortMonthName } from '../../../../domain/time/format';
+import { useAppSelector } from '../../../../state/hooks';
+import { selectWearCountFrom } from '../../../../state/selectors/empties';
+import { selectPerfume } from '../../../../state/selectors/records';
+import { radius, space } from '../../../../theme/spacing';
+import { themedStyles } from '../../../../theme/useTheme';
 import { PLANK } from './ShelfSlot';
 
 interface Props {

@@ -1,7 +1,7 @@
-import { useOpenOverlay } from '../../../components/overlays/contexts';
-import { newId } from '../../../state/fresh';
-import { useAppDispatch } from '../../../state/hooks';
-import { pastEmptyStarted } from '../../../state/slices/shelfSlice';
+import { useOpenOverlay } from '../../../../components/overlays/contexts';
+import { newId } from '../../../../state/fresh';
+import { useAppDispatch } from '../../../../state/hooks';
+import { pastEmptyStarted } from '../../../../state/slices/shelfSlice';
 import { PastEmptySheet } from './PastEmptySheet';
 
 export function useAddPastEmpty() {

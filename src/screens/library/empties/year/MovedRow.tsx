@@ -1,6 +1,6 @@
-import { BottleArt } from '../../../components/bottle/BottleArt';
-import { useBottleFacts } from '../../../components/bottle/useBottleFacts';
-import { MenuRow } from '../../../components/ui/MenuRow';
+import { BottleArt } from '../../../../components/bottle/BottleArt';
+import { useBottleFacts } from '../../../../components/bottle/useBottleFacts';
+import { MenuRow } from '../../../../components/ui/MenuRow';
 
 interface Props {
   bottleId: string;

@@ -1,16 +1,19 @@
-import { BarRow } from '../../../components/charts/BarRow';
-import { useAppNavigation } from '../../../components/navigation/routes';
-import { useOpenOverlay } from '../../../components/overlays/contexts';
+import { BarRow } from '../../../../components/charts/BarRow';
+import { useAppNavigation } from '../../../../components/navigation/routes';
+import { useOpenOverlay } from '../../../../components/overlays/contexts';
 import {
   MOVEMENT_NAMES,
   shareOfMost,
   type Movement,
-} from '../../../domain/shelf/movements';
-import { describeAmount, describeUnsized } from '../../../domain/shelf/wording';
-import { spoken } from '../../../domain/text/wording';
-import { useAppSelector } from '../../../state/hooks';
-import { selectInAndOut } from '../../../state/selectors/empties';
-import { useColors } from '../../../theme/useTheme';
+} from '../../../../domain/shelf/movements';
+import {
+  describeAmount,
+  describeUnsized,
+} from '../../../../domain/shelf/wording';
+import { spoken } from '../../../../domain/text/wording';
+import { useAppSelector } from '../../../../state/hooks';
+import { selectInAndOut } from '../../../../state/selectors/empties';
+import { useColors } from '../../../../theme/useTheme';
 import { MovedSheet } from './MovedSheet';
 
 interface Props {

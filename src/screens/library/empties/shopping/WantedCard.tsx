@@ -1,20 +1,20 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../../components/navigation/routes';
-import { Swatch } from '../../../components/perfume/Swatch';
-import { TouchableCard } from '../../../components/ui/Card';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Column } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
-import { bottleValues } from '../../../domain/forms/bottleForm';
-import type { Bottle } from '../../../domain/records/bottle';
-import type { Perfume } from '../../../domain/records/perfume';
-import { describePurchase } from '../../../domain/shelf/wording';
-import { spoken } from '../../../domain/text/wording';
-import { newId } from '../../../state/fresh';
-import { useAppSelector } from '../../../state/hooks';
-import { selectStock } from '../../../state/selectors/bottles';
-import { space, TOUCH_TARGET } from '../../../theme/spacing';
+import { useAppNavigation } from '../../../../components/navigation/routes';
+import { Swatch } from '../../../../components/perfume/Swatch';
+import { TouchableCard } from '../../../../components/ui/Card';
+import { IconButton } from '../../../../components/ui/IconButton';
+import { Column } from '../../../../components/ui/Stack';
+import { Text } from '../../../../components/ui/Text';
+import { bottleValues } from '../../../../domain/forms/bottleForm';
+import type { Bottle } from '../../../../domain/records/bottle';
+import type { Perfume } from '../../../../domain/records/perfume';
+import { describePurchase } from '../../../../domain/shelf/wording';
+import { spoken } from '../../../../domain/text/wording';
+import { newId } from '../../../../state/fresh';
+import { useAppSelector } from '../../../../state/hooks';
+import { selectStock } from '../../../../state/selectors/bottles';
+import { space, TOUCH_TARGET } from '../../../../theme/spacing';
 
 interface Props {
   perfume: Perfume;

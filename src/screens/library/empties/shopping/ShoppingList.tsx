@@ -1,22 +1,24 @@
-import { useSelection } from '../../../components/navigation/selection';
-import { Button } from '../../../components/ui/Button';
-import { Text } from '../../../components/ui/Text';
-import { NEED_NAMES } from '../../../domain/shelf/shoppingList';
-import { counted } from '../../../domain/text/wording';
-import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import type { ReactNode } from 'react';
+import { useSelection } from '../../../../components/navigation/selection';
+import { Button } from '../../../../components/ui/Button';
+import { Column } from '../../../../components/ui/Stack';
+import { Text } from '../../../../components/ui/Text';
+import { NEED_NAMES } from '../../../../domain/shelf/shoppingList';
+import { counted } from '../../../../domain/text/wording';
+import { useAppDispatch, useAppSelector } from '../../../../state/hooks';
 import {
   selectMaybeCount,
   selectShoppingList,
-} from '../../../state/selectors/empties';
+} from '../../../../state/selectors/empties';
 import {
   emptiesFiltered,
   selectEmptiesFilters,
-} from '../../../state/slices/shelfSlice';
-import { CardSections } from '../sections/CardSections';
-import { NoMatches } from './NoMatches';
+} from '../../../../state/slices/shelfSlice';
+import { CardSections } from '../../sections/CardSections';
+import { NoMatches } from '../NoMatches';
 import { WantedCard } from './WantedCard';
 
-export function ShoppingList() {
+export function ShoppingList({ above }: { above: ReactNode }) {
   const dispatch = useAppDispatch();
   const sections = useAppSelector(selectShoppingList);
   const maybeCount = useAppSelector(selectMaybeCount);
@@ -26,11 +28,14 @@ export function ShoppingList() {
   return (
     <CardSections
       header={
-        sections.length > 0 ? (
-          <Text variant="detail" color="muted">
-            Your shopping list. Adding a bottle ticks its perfume off.
-          </Text>
-        ) : undefined
+        <Column gap="sm">
+          {above}
+          {sections.length > 0 && (
+            <Text variant="detail" color="muted">
+              Your shopping list. Adding a bottle ticks its perfume off.
+            </Text>
+          )}
+        </Column>
       }
       sections={sections}
       titles={NEED_NAMES}

@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { Field } from '../../../components/forms/Field';
-import { PickerButton } from '../../../components/forms/PickerButton';
-import { useOpenOverlay } from '../../../components/overlays/contexts';
-import { PerfumePicker } from '../../../components/perfume/PerfumePicker';
-import { Swatch } from '../../../components/perfume/Swatch';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Row } from '../../../components/ui/Stack';
-import { dotted } from '../../../domain/text/wording';
-import { useAppSelector } from '../../../state/hooks';
+import { Field } from '../../../../components/forms/Field';
+import { PickerButton } from '../../../../components/forms/PickerButton';
+import { useOpenOverlay } from '../../../../components/overlays/contexts';
+import { PerfumePicker } from '../../../../components/perfume/PerfumePicker';
+import { Swatch } from '../../../../components/perfume/Swatch';
+import { IconButton } from '../../../../components/ui/IconButton';
+import { Row } from '../../../../components/ui/Stack';
+import { dotted } from '../../../../domain/text/wording';
+import { useAppSelector } from '../../../../state/hooks';
 import {
   selectPerfume,
   selectPerfumeCount,
-} from '../../../state/selectors/records';
-import { TOUCH_TARGET } from '../../../theme/spacing';
+} from '../../../../state/selectors/records';
+import { TOUCH_TARGET } from '../../../../theme/spacing';
 import { NewPerfumeFields, type PastEmptyFields } from './NewPerfumeFields';
 
 /** A perfume from the library, or a new one by name. */

@@ -1,16 +1,16 @@
-import { ChoiceChips } from '../../../components/forms/ChoiceChips';
-import { TextField } from '../../../components/forms/TextField';
-import type { Form } from '../../../components/forms/useDraft';
-import { Chip, ChipRow } from '../../../components/ui/Chip';
-import { Notice } from '../../../components/ui/Notice';
-import { Column } from '../../../components/ui/Stack';
-import type { PastEmptyValues } from '../../../domain/forms/values';
-import { duplicateWarning } from '../../../domain/perfumes/warnings';
-import { OWNERSHIP_NAMES } from '../../../domain/records/names';
-import { namedLike } from '../../../domain/shelf/namedLike';
-import { dotted, spoken } from '../../../domain/text/wording';
-import { useAppSelector } from '../../../state/hooks';
-import { selectSortedPerfumes } from '../../../state/selectors/library';
+import { ChoiceChips } from '../../../../components/forms/ChoiceChips';
+import { TextField } from '../../../../components/forms/TextField';
+import type { Form } from '../../../../components/forms/useDraft';
+import { Chip, ChipRow } from '../../../../components/ui/Chip';
+import { Notice } from '../../../../components/ui/Notice';
+import { Column } from '../../../../components/ui/Stack';
+import type { PastEmptyValues } from '../../../../domain/forms/values';
+import { duplicateWarning } from '../../../../domain/perfumes/warnings';
+import { OWNERSHIP_NAMES } from '../../../../domain/records/names';
+import { namedLike } from '../../../../domain/shelf/namedLike';
+import { dotted, spoken } from '../../../../domain/text/wording';
+import { useAppSelector } from '../../../../state/hooks';
+import { selectSortedPerfumes } from '../../../../state/selectors/library';
 
 export type PastEmptyFields = Pick<
   Form<PastEmptyValues>,

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { shelfColor } from '../../../theme/illustration';
-import { radius, space } from '../../../theme/spacing';
-import { themedStyles } from '../../../theme/useTheme';
+import { shelfColor } from '../../../../theme/illustration';
+import { radius, space } from '../../../../theme/spacing';
+import { themedStyles } from '../../../../theme/useTheme';
 
 /** Where the plank lies in a slot, for the bottle that stands on it. */
 export const PLANK = { top: 80, height: 6 };

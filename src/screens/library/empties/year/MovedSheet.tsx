@@ -1,10 +1,13 @@
-import { List } from '../../../components/layout/List';
-import { useOverlay } from '../../../components/overlays/contexts';
-import { Sheet } from '../../../components/overlays/Sheet';
-import type { Movement } from '../../../domain/shelf/movements';
-import { describeMoved, describeMovement } from '../../../domain/shelf/wording';
-import { useAppSelector } from '../../../state/hooks';
-import { selectMoved } from '../../../state/selectors/empties';
+import { List } from '../../../../components/layout/List';
+import { useOverlay } from '../../../../components/overlays/contexts';
+import { Sheet } from '../../../../components/overlays/Sheet';
+import type { Movement } from '../../../../domain/shelf/movements';
+import {
+  describeMoved,
+  describeMovement,
+} from '../../../../domain/shelf/wording';
+import { useAppSelector } from '../../../../state/hooks';
+import { selectMoved } from '../../../../state/selectors/empties';
 import { MovedRow } from './MovedRow';
 
 interface Props {

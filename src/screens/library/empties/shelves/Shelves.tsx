@@ -1,19 +1,21 @@
-import { usePane } from '../../../components/layout/contexts';
-import { useSelection } from '../../../components/navigation/selection';
-import { columnsIn } from '../../../domain/layout/pane';
-import { useAppSelector } from '../../../state/hooks';
-import { selectShownShelves } from '../../../state/selectors/empties';
-import { useFontScale } from '../../../theme/useTypography';
-import { SectionGrid } from '../sections/SectionGrid';
+import type { ReactNode } from 'react';
+import { usePane } from '../../../../components/layout/contexts';
+import { useSelection } from '../../../../components/navigation/selection';
+import { Column } from '../../../../components/ui/Stack';
+import { columnsIn } from '../../../../domain/layout/pane';
+import { useAppSelector } from '../../../../state/hooks';
+import { selectShownShelves } from '../../../../state/selectors/empties';
+import { useFontScale } from '../../../../theme/useTypography';
+import { SectionGrid } from '../../sections/SectionGrid';
 import { EmptyBottle } from './EmptyBottle';
-import { NoMatches } from './NoMatches';
+import { NoMatches } from '../NoMatches';
 import { ShelfHeading } from './ShelfHeading';
 import { ShelfSlot } from './ShelfSlot';
-import { YearCard } from './YearCard';
+import { YearCard } from '../year/YearCard';
 
 const NARROWEST_SLOT = 96;
 
-export function Shelves() {
+export function Shelves({ above }: { above: ReactNode }) {
   const shelves = useAppSelector(selectShownShelves);
   const { bottleId } = useSelection();
   const columns = columnsIn(usePane(), {
@@ -24,7 +26,12 @@ export function Shelves() {
 
   return (
     <SectionGrid
-      header={<YearCard />}
+      header={
+        <Column gap="sm">
+          {above}
+          <YearCard />
+        </Column>
+      }
       whenEmpty={<NoMatches />}
       sections={shelves}
       columns={columns}
