@@ -60,6 +60,7 @@ export function createPersistence(
       ...saved,
     }),
   };
+  // Its `_persist` mark is left out of the state's type, since nothing else reads it.
   const persisted = persistReducer(
     config,
     rootReducer,
