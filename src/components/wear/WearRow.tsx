@@ -32,7 +32,8 @@ export const WearRow = memo(({ wear }: { wear: Wear }) => {
         </Text>
         {wear.note ? <Text variant="detail">{wear.note}</Text> : null}
       </Column>
-      <EntryMenu title={spoken(date, time)} {...actions} />
+      {/* Keyed, or focus would follow a deleted row's recycled button down the list. */}
+      <EntryMenu key={wear.id} title={spoken(date, time)} {...actions} />
     </Row>
   );
 });

@@ -62,7 +62,7 @@ export function SceneField({ values: { scene }, errors, change }: WearFields) {
           <Input
             autoFocus
             label="New scene"
-            placeholder="New scene, such as Theatre"
+            placeholder="New scene"
             enterKeyHint="done"
             value={scene}
             invalid={Boolean(errors.scene)}
