@@ -1,4 +1,5 @@
 import SystemPicker from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColors, useScheme } from '../../theme/useTheme';
 import type { DateTimePickerProps } from '../views';
@@ -13,6 +14,14 @@ export function InlineDateTimePicker({
 }: DateTimePickerProps) {
   const scheme = useScheme();
   const colors = useColors();
+
+  // A tap on the marked day reports nothing, so a blank field could never become today.
+  const chooseMarkedDay = useEffectEvent(() => onChange(value));
+  useEffect(() => {
+    if (mode === 'date') {
+      chooseMarkedDay();
+    }
+  }, [mode]);
 
   return (
     <SystemPicker
