@@ -3,7 +3,7 @@ import { parseJson } from '../json/parseJson';
 import { FENCE, tidyJson } from './tidyJson';
 
 // A brace in prose, as in "{see below}", starts nothing.
-const OBJECT_START = /\{[^\S\r\n]*(?:[\r\n"'“”„‘]|\w+"?:|$)/.source;
+const OBJECT_START = /\{[^\S\r\n]*(?:[\r\n/"'“”„‘]|\w+"?:|$)/.source;
 
 const LANDMARK = [
   FENCE,

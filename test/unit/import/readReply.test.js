@@ -103,6 +103,7 @@ describe('guesses nothing', () => {
     ['{"name": "Fig"},\n"brand": "Calanque"}', 'line 1.'],
     ["\n{'name': 'Fig'}", 'line 2.'],
     ['{name: "Fig"}', 'line 1.'],
+    ['{ // Fig\n"name": "Fig", "notes": {"top": ["Fig"]}}', 'line 1.'],
   ])('broken JSON %# names its line as pasted', (text, message) => {
     expect(() => readReply(text)).toThrow(message);
   });
