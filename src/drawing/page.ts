@@ -1,5 +1,4 @@
 import type { ImageTheme } from '../domain/share/look';
-import { formatNumber } from '../domain/text/wording';
 import type { Colors } from '../theme/colors';
 import type { SwatchColors } from '../theme/swatches';
 import { centredIn, cutTop, inset, sum, type Box } from './box';
@@ -19,36 +18,36 @@ export interface Page {
 /** A band across the page. It draws inside whatever box it is given. */
 export interface Band {
   height: number;
-  /** Gives up height when the page is short. */
-  yields?: boolean;
+  /** How much of that it can give up when the page is short. */
+  slack?: number;
   draw(box: Box): void;
 }
 
-const heightOf = (bands: readonly Band[]): number =>
-  sum(bands.map(band => band.height));
-
 /** One band under another, half-way down their box. */
 export function stacked(bands: readonly Band[], gap: number): Band {
-  const height = heightOf(bands) + gap * Math.max(bands.length - 1, 0);
+  const gaps = gap * Math.max(bands.length - 1, 0);
+  const height = sum(bands.map(band => band.height)) + gaps;
+  const slack = sum(bands.map(band => band.slack ?? 0));
   return {
     height,
-    yields: bands.some(band => band.yields),
+    slack,
     draw(box) {
       const excess = Math.max(height - box.height, 0);
-      const kept = 1 - excess / heightOf(bands.filter(band => band.yields));
       let rest = centredIn(box, { height: height - excess });
       for (const band of bands) {
-        const [own, below] = cutTop(
-          rest,
-          band.height * (band.yields ? kept : 1),
-          gap,
-        );
+        const given = band.slack ? (excess * band.slack) / slack : 0;
+        const [own, below] = cutTop(rest, band.height - given, gap);
         band.draw(own);
         rest = below;
       }
     },
   };
 }
+
+export const between = (least: number, most: number) => ({
+  height: most,
+  slack: most - least,
+});
 
 const CARD = { across: 44, down: 32, radius: 40 };
 
@@ -61,27 +60,3 @@ export const onCard = ({ pen, colors }: Page, band: Band): Band => ({
     band.draw(inset(box, CARD.across, CARD.down));
   },
 });
-
-export const moreOf = (count: number): string =>
-  `+${formatNumber(count)}\u00a0more`;
-
-export const MORE_HEIGHT = 40;
-
-export function drawMore({ pen, colors }: Page, count: number, box: Box): void {
-  if (count > 0) {
-    pen.text(moreOf(count), box, {
-      size: 26,
-      color: colors.muted,
-      align: 'centre',
-    });
-  }
-}
-
-export function drawLabel({ pen, colors }: Page, text: string, box: Box): void {
-  pen.text(text.toUpperCase(), box, {
-    size: 22,
-    color: colors.muted,
-    face: 'strong',
-    tracking: 3,
-  });
-}

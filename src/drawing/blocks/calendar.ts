@@ -1,7 +1,8 @@
 import type { Block, CalendarCell } from '../../domain/share/poster';
 import { centredIn, columnOf, cutTop, inset, rowOf, type Box } from '../box';
 import { drawEmblem } from '../emblem';
-import { onCard, type Band, type Page } from '../page';
+import { between, onCard, type Band, type Page } from '../page';
+import { drawCaption } from '../smallPrint';
 
 const WEEKDAYS_HEIGHT = 40;
 const WEEK_HEIGHT = 150;
@@ -32,11 +33,12 @@ function drawDay(
     drawEmblem(page, emblem, inset(columnOf(row, index, places), 2, 1)),
   );
   if (shown.length < total) {
-    pen.text(`+${total - shown.length}`, columnOf(row, shown.length, places), {
+    drawCaption(
+      page,
+      `+${total - shown.length}`,
+      columnOf(row, shown.length, places),
       size,
-      color: colors.muted,
-      align: 'centre',
-    });
+    );
   }
 }
 
@@ -45,8 +47,7 @@ export const calendar = (
   { weekdays, weeks }: Block<'calendar'>,
 ): Band =>
   onCard(page, {
-    height: WEEKDAYS_HEIGHT + weeks.length * WEEK_HEIGHT,
-    yields: true,
+    ...between(500, WEEKDAYS_HEIGHT + weeks.length * WEEK_HEIGHT),
     draw(box) {
       const [top, grid] = cutTop(inset(box, -12, -6), WEEKDAYS_HEIGHT);
       weekdays.forEach((name, column) => {

@@ -2,7 +2,8 @@ import type { Block, Chip } from '../../domain/share/poster';
 import { kindColors } from '../../theme/illustration';
 import { centredIn, cutLeft, inset, sum, type Box } from '../box';
 import { drawEmblem } from '../emblem';
-import { moreOf, stacked, type Band, type Page } from '../page';
+import { stacked, type Band, type Page } from '../page';
+import { moreOf } from '../smallPrint';
 import type { Lettering } from '../paragraphs';
 
 const HEIGHT = 56;

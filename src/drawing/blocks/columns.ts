@@ -2,7 +2,8 @@ import type { Block, Column } from '../../domain/share/poster';
 import { formatNumber } from '../../domain/text/wording';
 import { kindColors, seasonColors } from '../../theme/illustration';
 import { centredIn, columnOf, cutBottom, cutTop, inset, sum } from '../box';
-import { onCard, type Band, type Page } from '../page';
+import { between, onCard, type Band, type Page } from '../page';
+import { drawCaption } from '../smallPrint';
 
 const TINTS = { ...seasonColors, ...kindColors };
 const STUB = 6;
@@ -24,8 +25,7 @@ export function columns(page: Page, block: Block<'columns'>): Band {
   } as const;
 
   return onCard(page, {
-    height: hasCaptions ? page.body.height * 0.4 : 380,
-    yields: true,
+    ...(hasCaptions ? between(200, page.body.height * 0.4) : between(150, 380)),
     draw: box =>
       block.columns.forEach((column, index) => {
         const count = countOf(column);
@@ -59,11 +59,7 @@ export function columns(page: Page, block: Block<'columns'>): Band {
         }
         pen.text(column.label, label, strong);
         if (column.caption) {
-          pen.text(column.caption, caption, {
-            size: size * 0.9,
-            color: colors.muted,
-            align: 'centre',
-          });
+          drawCaption(page, column.caption, caption, size * 0.9);
         }
       }),
   });

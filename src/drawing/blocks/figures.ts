@@ -1,6 +1,7 @@
 import type { Block } from '../../domain/share/poster';
 import { columnOf, cutTop, inset } from '../box';
 import { onCard, type Band, type Page } from '../page';
+import { drawCaption } from '../smallPrint';
 
 export function figures(page: Page, block: Block<'figures'>): Band {
   const { pen, colors, body } = page;
@@ -12,18 +13,14 @@ export function figures(page: Page, block: Block<'figures'>): Band {
     draw: box =>
       block.figures.forEach(({ label, value }, index) => {
         const cell = columnOf(box, index, count);
-        const [top, bottom] = cutTop(inset(cell, 10, 0), size * 1.25);
+        const [top, bottom] = cutTop(inset(cell, 14, 0), size * 1.25);
         pen.text(value, top, {
           size,
           color: colors.text,
           face: 'title',
           align: 'centre',
         });
-        pen.text(label, bottom, {
-          size: 28,
-          color: colors.muted,
-          align: 'centre',
-        });
+        drawCaption(page, label, bottom, 28);
         if (index > 0) {
           pen.box({ ...cell, width: 2 }, { color: colors.line });
         }

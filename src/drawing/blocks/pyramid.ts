@@ -3,7 +3,8 @@ import { NOTE_LAYERS } from '../../domain/records/perfume';
 import type { Block } from '../../domain/share/poster';
 import { PYRAMID_BOX, PYRAMID_TIERS } from '../../theme/pyramidShape';
 import { centredIn, cutLeft, cutTop, inset, rowOf, type Box } from '../box';
-import { drawLabel, moreOf, onCard, type Band, type Page } from '../page';
+import { between, onCard, type Band, type Page } from '../page';
+import { drawLabel, moreOf } from '../smallPrint';
 
 const NAME_HEIGHT = 32;
 const SMALLEST_NOTES = 25;
@@ -54,8 +55,7 @@ function drawLayer(
 
 export const pyramid = (page: Page, { notes }: Block<'pyramid'>): Band =>
   onCard(page, {
-    height: 500,
-    yields: true,
+    ...between(200, 500),
     draw(box) {
       const [left, right] = cutLeft(box, Math.min(box.height * 0.72, 320), 44);
       NOTE_LAYERS.forEach((layer, index) => {

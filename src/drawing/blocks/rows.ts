@@ -1,14 +1,8 @@
 import type { Block, Row } from '../../domain/share/poster';
 import { centredIn, cutBottom, cutLeft, cutTop, rowOf, type Box } from '../box';
 import { drawEmblem } from '../emblem';
-import {
-  drawLabel,
-  drawMore,
-  MORE_HEIGHT,
-  onCard,
-  type Band,
-  type Page,
-} from '../page';
+import { between, onCard, type Band, type Page } from '../page';
+import { drawLabel, drawMore, MORE_HEIGHT } from '../smallPrint';
 import { shadesOf } from '../palettes';
 
 const HEIGHTS = { least: 52, plain: 84, withBar: 116, heading: 40 };
@@ -60,13 +54,13 @@ export function rows(
   const largest = Math.max(...items.map(row => row.count ?? 0));
   const rowHeight = largest > 0 ? HEIGHTS.withBar : HEIGHTS.plain;
   const headingHeight = heading ? HEIGHTS.heading : 0;
+  const moreHeight = items.length < total ? MORE_HEIGHT : 0;
 
   return onCard(page, {
-    height:
-      headingHeight +
-      items.length * rowHeight +
-      (items.length < total ? MORE_HEIGHT : 0),
-    yields: true,
+    ...between(
+      headingHeight + Math.min(total, 2) * HEIGHTS.least,
+      headingHeight + items.length * rowHeight + moreHeight,
+    ),
     draw(box) {
       const [top, rest] = cutTop(box, headingHeight);
       const roomIn = ({ height }: Box) =>

@@ -12,9 +12,10 @@ import {
   type Box,
 } from '../box';
 import { drawEmblem } from '../emblem';
-import { drawMore, MORE_HEIGHT, onCard, type Band, type Page } from '../page';
+import { between, onCard, type Band, type Page } from '../page';
+import { drawCaption, drawMore, MORE_HEIGHT } from '../smallPrint';
 
-const HEIGHTS = { least: 190, most: 330, plank: 12, name: 52, caption: 30 };
+const HEIGHTS = { least: 190, most: 400, plank: 12, name: 52, caption: 30 };
 
 function drawPlank(
   page: Page,
@@ -55,18 +56,16 @@ function drawPlank(
       face: 'title',
       align: 'centre',
     });
-    pen.text(caption, below, {
-      size: size * 0.82,
-      color: colors.muted,
-      align: 'centre',
-    });
+    drawCaption(page, caption, below, size * 0.82);
   });
 }
 
 export function shelf(page: Page, { items, total }: Block<'shelf'>): Band {
   return onCard(page, {
-    height: Math.ceil(items.length / 3) * HEIGHTS.most,
-    yields: true,
+    ...between(
+      HEIGHTS.least + MORE_HEIGHT,
+      Math.ceil(items.length / 3) * HEIGHTS.most,
+    ),
     draw(box) {
       // Three to a plank, and up to five when that shows more of them.
       const mostPlanks = Math.max(

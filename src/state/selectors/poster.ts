@@ -10,6 +10,7 @@ import { emptiesPoster } from '../../domain/share/posters/empties';
 import { historyPoster } from '../../domain/share/posters/history';
 import { monthPoster } from '../../domain/share/posters/month';
 import { perfumePoster } from '../../domain/share/posters/perfume';
+import { shelfPoster } from '../../domain/share/posters/shelf';
 import {
   rankingBody,
   scenesBody,
@@ -76,6 +77,8 @@ function posterOf(
         bottlePoster(state.journal, bottle, perfume, showsPrices)
       );
     }
+    case 'shelf':
+      return shelfPoster(state.journal, subject.year);
     case 'month':
       return monthPoster(
         subject,

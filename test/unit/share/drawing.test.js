@@ -1,3 +1,4 @@
+import { sampleJournal } from '../../../dev/sample/sampleJournal';
 import { IMAGE_SIZES } from '../../../src/domain/share/look';
 import { timelineOf } from '../../../src/domain/video/timeline';
 import { centredIn } from '../../../src/drawing/box';
@@ -93,6 +94,20 @@ describe.each([
       expect(pieces.map(piece => piece.words)).toContain(poster.title);
       expect(astray).toEqual([]);
     }
+  });
+
+  test('of an everyday journal has no text too small to read', () => {
+    const sample = sampleJournal('2026-05-19');
+    const posters = postersOf(aJournal(sample), sample.perfumes[0].id, {
+      prices: true,
+    });
+    const tiny = Object.values(posters)
+      .flatMap(poster => textOn(poster, ratio))
+      .filter(
+        ({ words, top, bottom }) => words.length > 1 && bottom - top < 24,
+      );
+
+    expect(tiny).toEqual([]);
   });
 
   test('accounts for all 30 notes of a layer', () => {

@@ -61,6 +61,16 @@ test('a finished bottle tells how long it lasted and what it cost', () => {
   ]);
 });
 
+test('a year’s shelf holds its empties', () => {
+  expect(posters.shelf.blocks[0].items).toMatchObject([
+    { label: 'Cedar Dusk', caption: 'May · 2 wears' },
+  ]);
+  expect(posters.shelf.blocks[1].figures).toContainEqual({
+    label: 'Emptied · 50 ml',
+    value: '1',
+  });
+});
+
 test('the ranking has the figures of Stats', () => {
   expect(posters.ranking.subtitle).toBe('3 wears in the last year');
   expect(posters.ranking.blocks[0].items).toMatchObject([

@@ -1,5 +1,5 @@
-import { costPerWear, daysLasted, wearsFrom } from '../../bottles/figures';
-import { describeBottle, describeSpan } from '../../bottles/wording';
+import { costPerWear, wearsFrom } from '../../bottles/figures';
+import { describeBottle, formatLasted } from '../../bottles/wording';
 import type { Journal } from '../../journal/journal';
 import { formatMoney } from '../../money/formatMoney';
 import type { Bottle, BuyAgain } from '../../records/bottle';
@@ -42,9 +42,9 @@ export function bottlePoster(
 ): Poster {
   const { openedOn, emptiedOn, buyAgain } = bottle;
   const wears = wearsFrom(journal, bottle).length;
-  const days = daysLasted(bottle);
+  const lasted = formatLasted(bottle);
   const figures = present(
-    days !== undefined && { value: describeSpan(days), label: 'lasted' },
+    lasted !== undefined && { value: lasted, label: 'lasted' },
     wearsFigure(wears),
     showsPrices && moneyFigure(bottle, bottle.price, 'paid'),
     showsPrices && moneyFigure(bottle, costPerWear(bottle, wears), 'a wear'),

@@ -1,11 +1,11 @@
 import { shiftMonth } from '../../calendar/monthGrid';
 import { groupBy } from '../../groupBy';
-import { TIME_OF_DAY_NAMES } from '../../records/names';
 import type { Perfume } from '../../records/perfume';
 import type { Wear } from '../../records/wear';
-import { counted, dotted } from '../../text/wording';
+import { counted } from '../../text/wording';
 import { formatDay, formatMonth, shortMonthName } from '../../time/format';
 import { dayOf, monthOf, type Month } from '../../time/stamp';
+import { describeWear } from '../../wears/wording';
 import { swatchEmblem, type Block, type Poster } from '../poster';
 
 const MONTHS = 12;
@@ -31,13 +31,9 @@ const latestRows = (wears: readonly Wear[]): Block => ({
   items: wears
     .slice(-LATEST)
     .reverse()
-    .map(({ wornAt, timeOfDay, scene, sprays }) => ({
-      label: formatDay(dayOf(wornAt)),
-      value: dotted(
-        TIME_OF_DAY_NAMES[timeOfDay],
-        scene,
-        sprays !== undefined && counted(sprays, 'spray'),
-      ),
+    .map(wear => ({
+      label: formatDay(dayOf(wear.wornAt)),
+      value: describeWear(wear),
     })),
 });
 
