@@ -18,10 +18,13 @@ export interface VideoOrder {
   onProgress(fraction: number): void;
 }
 
-type Setback = 'cancelled' | 'lowStorage' | 'failed';
+export interface FinishedVideo {
+  status: 'finished';
+  file: MediaFile;
+}
 
 export type VideoOutcome =
-  { status: 'finished'; file: MediaFile } | { status: Setback };
+  FinishedVideo | { status: 'cancelled' | 'lowStorage' | 'failed' };
 
 type Tools = Pick<Services, 'exportFolder' | 'videoEncoder'>;
 

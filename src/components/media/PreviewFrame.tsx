@@ -16,18 +16,18 @@ export function PreviewFrame({
   children,
 }: PropsWithChildren<{ ratio: Ratio }>) {
   const styles = useStyles();
-  const { height } = usePane();
+  const { height, contentWidth } = usePane();
   const isSplit = Boolean(useLayout().window.split);
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  const frame = fittedIn({ ...room, x: 0, y: 0 }, IMAGE_SIZES[ratio]);
+  const size = IMAGE_SIZES[ratio];
+  const frame = fittedIn({ ...room, x: 0, y: 0 }, size);
+  const extent = isSplit
+    ? [styles.half, { maxHeight: (contentWidth * size.height) / size.width }]
+    : { height: Math.max(height - HEADER_AND_CONTROLS, LEAST_HEIGHT) };
 
   return (
     <View
-      style={
-        isSplit
-          ? styles.half
-          : { height: Math.max(height - HEADER_AND_CONTROLS, LEAST_HEIGHT) }
-      }
+      style={extent}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       <View style={[styles.frame, placedAt(frame)]}>{children}</View>

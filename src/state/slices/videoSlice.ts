@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { MOST_PERFUMES, type VideoKind } from '../../domain/video/timeline';
-import type { VideoOutcome } from '../../services/exportVideo';
+import type { FinishedVideo, VideoOutcome } from '../../services/exportVideo';
 
 interface RunningJob {
   status: 'running';
@@ -8,19 +8,17 @@ interface RunningJob {
   cancelling: boolean;
 }
 
-export type ExportStatus = (RunningJob | VideoOutcome)['status'];
-
 interface VideoState {
   kind: VideoKind;
   perfumeIds: string[];
-  job?: RunningJob | VideoOutcome;
+  job?: RunningJob | FinishedVideo;
 }
 
 const initialState: VideoState = { kind: 'introduce', perfumeIds: [] };
 
-/** The last result is of another video once the choices change. */
-function dropOutcome(state: VideoState): void {
-  if (state.job?.status !== 'running') {
+/** A finished video no longer matches once the choices change. */
+function dropVideo(state: VideoState): void {
+  if (state.job?.status === 'finished') {
     state.job = undefined;
   }
 }
@@ -32,12 +30,12 @@ export const videoSlice = createSlice({
     videoMakerOpened(state, { payload: id }: PayloadAction<string>) {
       state.kind = initialState.kind;
       state.perfumeIds = [id];
-      dropOutcome(state);
+      dropVideo(state);
     },
     videoKindChosen(state, { payload }: PayloadAction<VideoKind>) {
       if (state.kind !== payload) {
         state.kind = payload;
-        dropOutcome(state);
+        dropVideo(state);
       }
     },
     videoPerfumeAdded(state, { payload: id }: PayloadAction<string>) {
@@ -45,11 +43,11 @@ export const videoSlice = createSlice({
         0,
         MOST_PERFUMES,
       );
-      dropOutcome(state);
+      dropVideo(state);
     },
     videoPerfumeRemoved(state, { payload: id }: PayloadAction<string>) {
       state.perfumeIds = state.perfumeIds.filter(other => other !== id);
-      dropOutcome(state);
+      dropVideo(state);
     },
     exportStarted(state) {
       state.job = { status: 'running', percent: 0, cancelling: false };
@@ -65,7 +63,7 @@ export const videoSlice = createSlice({
       }
     },
     exportEnded(state, { payload }: PayloadAction<VideoOutcome>) {
-      state.job = payload;
+      state.job = payload.status === 'finished' ? payload : undefined;
     },
   },
   selectors: {

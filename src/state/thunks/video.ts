@@ -1,5 +1,9 @@
 import { exportName } from '../../domain/share/fileName';
-import { exportVideo, type VideoOrder } from '../../services/exportVideo';
+import {
+  exportVideo,
+  type VideoOrder,
+  type VideoOutcome,
+} from '../../services/exportVideo';
 import { now } from '../fresh';
 import { selectTimeline } from '../selectors/video';
 import {
@@ -14,7 +18,9 @@ import type { AppThunk } from '../store';
 
 /** The job belongs to the store, so no fold or rotation can interrupt it. */
 export const startExport =
-  (drawStill: VideoOrder['drawStill']): AppThunk<Promise<void>> =>
+  (
+    drawStill: VideoOrder['drawStill'],
+  ): AppThunk<Promise<VideoOutcome['status'] | undefined>> =>
   async (dispatch, getState, services) => {
     const timeline = selectTimeline(getState());
     const running = () => selectRunningJob(getState());
@@ -31,6 +37,7 @@ export const startExport =
         dispatch(exportAdvanced(Math.floor(fraction * 100))),
     });
     dispatch(exportEnded(outcome));
+    return outcome.status;
   };
 
 export const cancelExport =

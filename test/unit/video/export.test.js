@@ -88,9 +88,8 @@ test('a second tap on Export starts nothing more', async () => {
 
 test('with too little room, nothing is drawn', async () => {
   fillDisk();
-  await start();
 
-  expect(job()).toEqual({ status: 'lowStorage' });
+  expect(await start()).toBe('lowStorage');
   expect(draw).not.toHaveBeenCalled();
 });
 
@@ -106,9 +105,8 @@ test.each([
   draw
     .mockResolvedValueOnce('first')
     .mockImplementationOnce(async () => interrupt());
-  await start();
 
-  expect(job()).toEqual({ status });
+  expect(await start()).toBe(status);
   expect(draw).toHaveBeenCalledTimes(2);
   expect(folder.files.size).toBe(0);
 });
@@ -127,8 +125,8 @@ test.each([
     expect(folder.files.size).toBe(5);
 
     steps.forEach(step => step());
-    await ended;
-    expect(job()).toEqual({ status });
+    expect(await ended).toBe(status);
+    expect(job()).toBeUndefined();
     expect(folder.files.size).toBe(0);
   },
 );
@@ -138,9 +136,8 @@ test('a file that will not go does not keep the others', async () => {
   const ended = start();
   await encoder.halfWay;
   cancel();
-  await ended;
 
-  expect(job()).toEqual({ status: 'cancelled' });
+  expect(await ended).toBe('cancelled');
   expect(folder.files.size).toBe(1);
 });
 

@@ -1,9 +1,8 @@
-import { View } from 'react-native';
+import { Bar } from '../../../components/charts/Bar';
 import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { radius, space } from '../../../theme/spacing';
-import { themedStyles } from '../../../theme/useTheme';
+import { useColors } from '../../../theme/useTheme';
 
 interface Props {
   percent: number;
@@ -12,7 +11,7 @@ interface Props {
 }
 
 export function ExportProgress({ percent, cancelling, onCancel }: Props) {
-  const styles = useStyles();
+  const { primary } = useColors();
   return (
     <Row gap="lg">
       <Column
@@ -28,9 +27,7 @@ export function ExportProgress({ percent, cancelling, onCancel }: Props) {
         <Text variant="label">
           {cancelling ? 'Stopping…' : `Exporting… ${percent}%`}
         </Text>
-        <View style={styles.track}>
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
+        <Bar fills={[{ amount: percent, color: primary }]} most={100} />
       </Column>
       <Button
         look="quiet"
@@ -41,12 +38,3 @@ export function ExportProgress({ percent, cancelling, onCancel }: Props) {
     </Row>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  track: {
-    overflow: 'hidden',
-    borderRadius: radius.pill,
-    backgroundColor: colors.line,
-  },
-  done: { height: space.sm, backgroundColor: colors.primary },
-}));

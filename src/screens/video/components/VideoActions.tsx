@@ -1,16 +1,15 @@
 import { MediaActions } from '../../../components/media/MediaActions';
-import { useDrawPng } from '../../../components/media/useDrawPng';
 import { Button } from '../../../components/ui/Button';
-import { VIDEO_LOOK } from '../../../domain/video/timeline';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectTimeline } from '../../../state/selectors/video';
 import { selectVideoJob } from '../../../state/slices/videoSlice';
-import { cancelExport, startExport } from '../../../state/thunks/video';
+import { cancelExport } from '../../../state/thunks/video';
+import { useStartExport } from '../hooks/useStartExport';
 import { ExportProgress } from './ExportProgress';
 
 export function VideoActions() {
   const dispatch = useAppDispatch();
-  const draw = useDrawPng();
+  const startExport = useStartExport();
   const job = useAppSelector(selectVideoJob);
   const timeline = useAppSelector(selectTimeline);
 
@@ -27,9 +26,7 @@ export function VideoActions() {
           label="Export"
           icon="movie-open-outline"
           disabled={timeline.length === 0}
-          onPress={() =>
-            dispatch(startExport(poster => draw(poster, VIDEO_LOOK)))
-          }
+          onPress={startExport}
         />
       );
   }
