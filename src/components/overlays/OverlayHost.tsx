@@ -21,6 +21,7 @@ import {
   type Overlay,
 } from './contexts';
 import { Dialog } from './Dialog';
+import { DoubleTapShield } from './DoubleTapShield';
 
 interface Entry extends Overlay {
   content: ReactElement;
@@ -55,6 +56,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
       <Hidden role="main" when={top !== undefined} style={styles.fill}>
         {children}
       </Hidden>
+      <DoubleTapShield covered={top !== undefined} />
       <Modal
         visible={(top ?? lingering) !== undefined}
         transparent

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { narrowed } from '../../domain/layout/pane';
+import { confinedTo, narrowed } from '../../domain/layout/pane';
 import { shadows } from '../../theme/shadows';
 import { radius, space, TOUCH_TARGET } from '../../theme/spacing';
 import { SchemeContext, themedStyles, useScheme } from '../../theme/useTheme';
@@ -51,7 +51,8 @@ export function ToastHost() {
 
 function ResultToast({ text, undo }: Message) {
   const styles = useStyles();
-  const { pane } = useLayout().sheets;
+  const { window, sheets } = useLayout();
+  const pane = confinedTo(window, sheets.pane);
   useAnnouncement(text);
 
   return (
