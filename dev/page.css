@@ -23,3 +23,9 @@ textarea:focus-visible {
 [tabindex='-1']:focus-visible {
   outline: none;
 }
+
+.elsewhere {
+  margin: auto;
+  padding: 16px;
+  font-family: Roboto, sans-serif;
+}

@@ -11,8 +11,9 @@ import { connectExtractor } from './services/extractor';
 import { Gradient } from './services/Gradient';
 import { region } from './services/region';
 import { sharing } from './services/sharing';
-import { openStorage, secrets } from './services/storage';
+import { openStorage, secrets, storageName } from './services/storage';
 import { videoEncoder } from './services/videoEncoder';
+import { takeOverFromOtherTabs } from './takeOverFromOtherTabs';
 
 declare global {
   /** Set by a browser test that wants a service to misbehave. */
@@ -20,6 +21,15 @@ declare global {
 }
 
 export async function startApp(): Promise<void> {
+  const root = createRoot(document.getElementById('root') ?? document.body);
+  await takeOverFromOtherTabs(storageName, () =>
+    root.render(
+      <p className="elsewhere">
+        Lastdrop is open in another tab. Reload to use it here.
+      </p>,
+    ),
+  );
+
   const services: Services = {
     storage: await openStorage(),
     secrets,
@@ -37,7 +47,7 @@ export async function startApp(): Promise<void> {
     DateTimePicker,
   };
 
-  createRoot(document.getElementById('root') ?? document.body).render(
+  root.render(
     <App
       services={{ ...services, ...globalThis.adjustServices?.(services) }}
     />,

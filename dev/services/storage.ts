@@ -14,10 +14,10 @@ declare global {
 }
 
 const isSample = new URLSearchParams(location.search).has('sample');
-const name = isSample ? 'lastdrop-sample' : 'lastdrop';
+export const storageName = isSample ? 'lastdrop-sample' : 'lastdrop';
 
 export async function openStorage(): Promise<RowStorage> {
-  const storage = createAsyncStorage(name);
+  const storage = createAsyncStorage(storageName);
   if ((await storage.getAllKeys()).length === 0) {
     const contents = isSample
       ? sampleJournal(toDay(new Date()))
@@ -31,7 +31,7 @@ export async function openStorage(): Promise<RowStorage> {
 
 /** A browser has no keychain, so the key lasts only as long as the tab. */
 export const secrets: SecretStore = {
-  get: async () => sessionStorage.getItem(name) ?? undefined,
-  set: async secret => sessionStorage.setItem(name, secret),
-  remove: async () => sessionStorage.removeItem(name),
+  get: async () => sessionStorage.getItem(storageName) ?? undefined,
+  set: async secret => sessionStorage.setItem(storageName, secret),
+  remove: async () => sessionStorage.removeItem(storageName),
 };
