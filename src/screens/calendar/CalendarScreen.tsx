@@ -1,8 +1,10 @@
 import { Segmented } from '../../components/forms/Segmented';
+import { usePane } from '../../components/layout/contexts';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { TwoPart } from '../../components/layout/TwoPart';
 import { useAppNavigation } from '../../components/navigation/routes';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { describeMonth } from '../../domain/calendar/describeMonth';
 import { CALENDAR_MODE_NAMES } from '../../domain/calendar/mode';
@@ -13,14 +15,17 @@ import {
   selectCalendarMode,
 } from '../../state/slices/calendarSlice';
 import { DayEntries } from './components/DayEntries';
-import { DayPlaceholder } from './components/DayPlaceholder';
 import { MonthCard } from './components/MonthCard';
 import { useCalendarPage } from './hooks/useCalendarPage';
+
+const ROOMY_FROM = 680;
 
 export function CalendarScreen() {
   const dispatch = useAppDispatch();
   const { navigate } = useAppNavigation();
   const { month, day, today, showDay } = useCalendarPage();
+  const { split, height } = usePane();
+  const roomy = split?.direction === 'row' && height >= ROOMY_FROM;
   const mode = useAppSelector(selectCalendarMode);
   const { byDay, counts } = useAppSelector(state =>
     selectMonthEntries(state, month, mode),
@@ -63,7 +68,7 @@ export function CalendarScreen() {
   return (
     <Screen header={header}>
       <TwoPart
-        first={<MonthCard mode={mode} byDay={byDay} />}
+        first={<MonthCard mode={mode} byDay={byDay} roomy={roomy} />}
         second={
           day ? (
             <DayEntries
@@ -73,7 +78,11 @@ export function CalendarScreen() {
               entries={byDay.get(day)}
             />
           ) : (
-            <DayPlaceholder reason="unchosen" />
+            <EmptyState
+              icon="gesture-tap"
+              title="Choose a day"
+              message="Its entries open here."
+            />
           )
         }
       />

@@ -5,10 +5,6 @@ import { Text } from '../../../components/ui/Text';
 import { space } from '../../../theme/spacing';
 
 const REASONS = {
-  unchosen: {
-    icon: 'gesture-tap',
-    message: 'Choose a day to see its entries.',
-  },
   future: {
     icon: 'calendar-clock-outline',
     message: 'This day is still to come.',

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useLayout, usePane } from '../../../components/layout/contexts';
+import { usePane } from '../../../components/layout/contexts';
 import { useOpenOverlay } from '../../../components/overlays/contexts';
 import { Card } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Stack';
@@ -22,9 +22,10 @@ import { Pager } from './Pager';
 
 interface Props extends Pick<MonthEntries, 'byDay'> {
   mode: CalendarMode;
+  /** Has a tall pane to itself. */
+  roomy: boolean;
 }
 
-const ROOMY_FROM = 680;
 const NARROWEST_WEEK = 7 * 36;
 
 /** In a narrow pane the days keep their width: the card gives up its padding, then its margins. */
@@ -36,16 +37,13 @@ function sidesWithin(contentWidth: number) {
   };
 }
 
-export function MonthCard({ mode, byDay }: Props) {
-  const pane = usePane();
-  const { split } = useLayout().tabs;
-  const roomy = split?.direction === 'row' && pane.height >= ROOMY_FROM;
+export function MonthCard({ mode, byDay, roomy }: Props) {
   const open = useOpenOverlay();
   const { firstWeekday } = useServices().region;
   const { month, day: selected, today, showDay, showMonth } = useCalendarPage();
 
   return (
-    <Card style={[styles.card, sidesWithin(pane.contentWidth)]}>
+    <Card style={[styles.card, sidesWithin(usePane().contentWidth)]}>
       <Pager
         title={formatMonth(month)}
         unit="month"
