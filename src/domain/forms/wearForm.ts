@@ -8,6 +8,7 @@ import {
   clockTimeOf,
   compareStamps,
   dayOf,
+  instantOf,
   stampAt,
   type Stamp,
 } from '../time/stamp';
@@ -58,6 +59,9 @@ const readFields = (values: WearValues) => ({
   note: unlessBlank(values.note),
 });
 
+// A form left for longer, or continued after a restart, keeps the time it shows.
+const STILL_NOW_MS = 5 * 60_000;
+
 function readWornAt(
   { initial, values: { day, time } }: FormState<WearValues>,
   { saved, at }: Target<Wear>,
@@ -66,7 +70,9 @@ function readWornAt(
   if (saved) {
     return untouched ? saved.wornAt : movedTo(saved.wornAt, day, time);
   }
-  return untouched && day === dayOf(at) ? at : stampAt(day, time);
+  const shown = stampAt(day, time);
+  const isFresh = instantOf(at) - instantOf(shown) < STILL_NOW_MS;
+  return untouched && isFresh && day === dayOf(at) ? at : shown;
 }
 
 export function checkWear(

@@ -30,6 +30,15 @@ test('an untouched date and time mean now, to the second', () => {
   expect(user.all().tags).toMatchObject([{ kind: 'scene', label: 'Work' }]);
 });
 
+test('a form saved hours later keeps the time that it shows', () => {
+  const initial = wearValues({ wornAt: now(), perfumeId });
+  jest.advanceTimersByTime(9 * 3_600_000);
+  user.does(saveWear('w', { initial, values: initial }));
+
+  expect(user.wear('w').wornAt).toMatch('2026-05-19T09:41:00');
+  expect(user.wear('w').timeOfDay).toBe('morning');
+});
+
 test('a form opened on a calendar day logs on that day', () => {
   const initial = {
     ...wearValues({ wornAt: now(), perfumeId }),
