@@ -58,6 +58,23 @@ test('a double tap on Save logs once', async ({ page }) => {
   await expect(page.getByText('1 wear in May')).toBeVisible();
 });
 
+test('the second tap of a slow double tap presses nothing behind the sheet', async ({
+  page,
+}) => {
+  await openApp(page, { journal: { perfumes: [cedar] } });
+  const behind = await control(page, 'Calendar').boundingBox();
+  await tap(page, 'Log wear', 'Cedar Dusk');
+  await page.clock.pauseAt(new Date('2026-05-19T09:45:00+02:00'));
+  await tap(page, 'Save');
+  await page.clock.runFor(150);
+  await expect(sheetOf(page)).toHaveCount(0);
+  await page.mouse.click(behind.x + 20, behind.y + 20);
+  await page.clock.resume();
+
+  await tap(page, /^Cedar Dusk, Owned, Today/);
+  await expect(entries(page)).toHaveCount(1);
+});
+
 test('every field is kept, can be edited, and survives a reload', async ({
   page,
 }) => {
