@@ -10,12 +10,14 @@ async function openComposer(page) {
   await tap(page, /^Cedar Dusk/, 'Share image');
 }
 
-async function imageFrom(page, button) {
+async function imageFrom(page, button, subject = 'perfume') {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     tap(page, button),
   ]);
-  expect(download.suggestedFilename()).toMatch(/^lastdrop-perfume-.*\.png$/);
+  expect(download.suggestedFilename()).toMatch(
+    new RegExp(`^lastdrop-${subject}-.*png$`),
+  );
   return readFile(await download.path());
 }
 
@@ -83,6 +85,14 @@ test('with no access to photos, the share sheet and system settings are offered'
   await tap(page, 'Save to photos');
   await expect(text(page, 'No access to photos')).toBeVisible();
   expect(headerOf(await imageFrom(page, 'Share'))).toEqual(['PNG', 1080, 1350]);
+});
+
+test('a finished bottle is shared from its page', async ({ page }) => {
+  const empty = aBottle(cedar, { status: 'empty', remainingPct: 0 });
+  await openApp(page, { journal: { ...journal, bottles: [empty] } });
+  await tap(page, 'Empties', /^Cedar Dusk/, 'Share image');
+
+  expect(headerOf(await imageFrom(page, 'Share', 'bottle'))).toContain('PNG');
 });
 
 test('an image that cannot be written says so', async ({ page }) => {

@@ -50,12 +50,28 @@ export function BottleScreen() {
           title={facts.perfume.name}
           subtitle={subtitleOf(facts)}
           actions={
-            <IconButton
-              look="onGradient"
-              label="Edit bottle"
-              icon="pencil-outline"
-              onPress={() => navigation.navigate('BottleEditor', { bottleId })}
-            />
+            <>
+              {facts.bottle.status === 'empty' && (
+                <IconButton
+                  look="onGradient"
+                  label="Share image"
+                  icon="share-variant-outline"
+                  onPress={() =>
+                    navigation.navigate('Share', {
+                      subject: { kind: 'bottle', bottleId },
+                    })
+                  }
+                />
+              )}
+              <IconButton
+                look="onGradient"
+                label="Edit bottle"
+                icon="pencil-outline"
+                onPress={() =>
+                  navigation.navigate('BottleEditor', { bottleId })
+                }
+              />
+            </>
           }
         />
       }
