@@ -1,6 +1,5 @@
 import { CheckRow } from '../../../components/forms/CheckRow';
-import { Field } from '../../../components/forms/Field';
-import { Segmented } from '../../../components/forms/Segmented';
+import { SegmentedField } from '../../../components/forms/SegmentedField';
 import { IMAGE_THEME_NAMES, RATIO_NAMES } from '../../../domain/share/look';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import {
@@ -17,22 +16,18 @@ export function LookControls({ offersPrices }: { offersPrices: boolean }) {
 
   return (
     <>
-      <Field label="Theme">
-        <Segmented
-          label="Theme"
-          names={IMAGE_THEME_NAMES}
-          value={look.theme}
-          onChange={theme => dispatch(lookChanged({ theme }))}
-        />
-      </Field>
-      <Field label="Shape">
-        <Segmented
-          label="Shape"
-          names={RATIO_NAMES}
-          value={look.ratio}
-          onChange={ratio => dispatch(lookChanged({ ratio }))}
-        />
-      </Field>
+      <SegmentedField
+        label="Theme"
+        names={IMAGE_THEME_NAMES}
+        value={look.theme}
+        onChange={theme => dispatch(lookChanged({ theme }))}
+      />
+      <SegmentedField
+        label="Shape"
+        names={RATIO_NAMES}
+        value={look.ratio}
+        onChange={ratio => dispatch(lookChanged({ ratio }))}
+      />
       {offersPrices && (
         <CheckRow
           label="Show prices"

@@ -1,5 +1,4 @@
-import { Field } from '../../../components/forms/Field';
-import { Segmented } from '../../../components/forms/Segmented';
+import { SegmentedField } from '../../../components/forms/SegmentedField';
 import { Notice } from '../../../components/ui/Notice';
 import { VIDEO_KIND_NAMES } from '../../../domain/video/timeline';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
@@ -30,14 +29,14 @@ export function VideoControls() {
       {status === 'finished' && (
         <Notice tone="success" message="Your video is ready." />
       )}
-      <Field hideLabel label="Kind of video" hint={HINTS[kind]}>
-        <Segmented
-          label="Kind of video"
-          names={VIDEO_KIND_NAMES}
-          value={kind}
-          onChange={chosen => dispatch(videoKindChosen(chosen))}
-        />
-      </Field>
+      <SegmentedField
+        hideLabel
+        label="Kind of video"
+        hint={HINTS[kind]}
+        names={VIDEO_KIND_NAMES}
+        value={kind}
+        onChange={chosen => dispatch(videoKindChosen(chosen))}
+      />
       <ChosenPerfumes kind={kind} />
     </>
   );
