@@ -1,6 +1,14 @@
 import { aPerfume } from '../support/records';
 import { anEmpty, anOpenBottle } from '../support/shelf';
-import { control, expect, openApp, tap, test, text } from './support/app';
+import {
+  control,
+  expect,
+  heading,
+  openApp,
+  tap,
+  test,
+  text,
+} from './support/app';
 import { halfFold } from './support/window';
 
 const perfumes = Array.from({ length: 4000 }, (_, index) =>
@@ -25,6 +33,20 @@ const topmost = page =>
       ?.element.getAttribute('aria-label'),
   );
 
+/** Gives the bottle that is then at the top. */
+async function scrollFarDown(page) {
+  await drawn(page).first().hover();
+  const first = await topmost(page);
+  await page.mouse.wheel(0, 10_000);
+  await expect(control(page, first)).toHaveCount(0);
+  await expect.poll(() => topmost(page)).toBeDefined();
+  return control(page, await topmost(page));
+}
+
+test.beforeEach(({ page }) =>
+  openApp(page, { journal: { perfumes, bottles } }),
+);
+
 for (const [view, subtitle] of [
   ['Bottles', '4,000 bottles on hand'],
   ['Empties', '4,000 empties'],
@@ -32,19 +54,13 @@ for (const [view, subtitle] of [
   test(`${view} draws few of 8,000 bottles, and keeps its place as the columns change`, async ({
     page,
   }) => {
-    await openApp(page, { journal: { perfumes, bottles } });
     await tap(page, view);
     await expect(text(page, subtitle)).toBeVisible();
-    await drawn(page).first().hover();
-    const first = await topmost(page);
     expect(await drawn(page).count()).toBeLessThan(60);
 
-    await page.mouse.wheel(0, 50_000);
-    await expect(control(page, first)).toHaveCount(0);
-    await expect.poll(() => topmost(page)).toBeDefined();
+    const inView = await scrollFarDown(page);
     expect(await drawn(page).count()).toBeLessThan(60);
 
-    const inView = control(page, await topmost(page));
     for (const [width, height] of [
       [590, 800],
       [1280, 800],
@@ -57,3 +73,11 @@ for (const [view, subtitle] of [
     await expect(inView).toBeInViewport();
   });
 }
+
+test('a filter starts again from the top', async ({ page }) => {
+  await tap(page, 'Empties');
+  await scrollFarDown(page);
+  await tap(page, 'Kind: All kinds', 'Bottles');
+
+  await expect(heading(page, 'Emptied in 2025')).toBeInViewport();
+});

@@ -2,7 +2,7 @@ import { describeBottle, formatMl } from '../bottles/wording';
 import { formatMoney } from '../money/formatMoney';
 import type { Bottle } from '../records/bottle';
 import { PARTING_NAMES } from '../records/names';
-import { dotted, formatNumber, spoken } from '../text/wording';
+import { counted, dotted, formatNumber, spoken } from '../text/wording';
 import { formatDay } from '../time/format';
 import type { Amount } from './amount';
 import {
@@ -23,6 +23,14 @@ export const describeAmount = ({ count, ml }: Amount, join = dotted): string =>
 /** "2 without a size", for beside a total in ml. */
 export const describeUnsized = ({ unsized }: Amount): string | undefined =>
   unsized > 0 ? `${formatNumber(unsized)} without a size` : undefined;
+
+/** "6 empties · 172 ml · 1 unsized". */
+export const describeEmpties = ({ count, ml, unsized }: Amount): string =>
+  dotted(
+    counted(count, 'empty', 'empties'),
+    ml !== undefined &&
+      dotted(formatMl(ml), unsized > 0 && `${formatNumber(unsized)} unsized`),
+  );
 
 /** "Emptied in 2026". */
 export const describeMovement = (movement: Movement, year: number): string =>

@@ -1,6 +1,4 @@
-import { formatMl } from '../../../domain/bottles/wording';
-import { describeUnsized } from '../../../domain/shelf/wording';
-import { counted, dotted } from '../../../domain/text/wording';
+import { describeEmpties } from '../../../domain/shelf/wording';
 import { selectAmountEmptied } from '../../../state/selectors/empties';
 import type { ViewParts } from '../viewParts';
 import { Empties } from './Empties';
@@ -9,12 +7,7 @@ import { EmptiesActions } from './EmptiesActions';
 export const emptiesView: ViewParts = {
   selectSubtitle(state) {
     const amount = selectAmountEmptied(state);
-    const volume = amount.ml
-      ? [formatMl(amount.ml), describeUnsized(amount)]
-      : [];
-    return amount.count === 0
-      ? 'Nothing emptied yet'
-      : dotted(counted(amount.count, 'empty', 'empties'), ...volume);
+    return amount.count === 0 ? 'Nothing emptied yet' : describeEmpties(amount);
   },
   Actions: EmptiesActions,
   Body: Empties,

@@ -5,6 +5,7 @@ import type { Section } from '../../../domain/shelf/sections';
 export interface SectionedProps<Key, Item> {
   sections: readonly Section<Key, Item>[];
   keyOf(item: Item): string;
+  query?: unknown;
   header?: ReactElement;
   footer?: ReactElement;
   whenEmpty?: ReactElement;
@@ -29,6 +30,7 @@ export function SectionGrid<Key, Item extends object>({
   keyOf,
   headingFor,
   cellFor,
+  query,
   header,
   footer,
   whenEmpty,
@@ -60,6 +62,7 @@ export function SectionGrid<Key, Item extends object>({
   return (
     <List
       data={entries}
+      query={query}
       numColumns={columns}
       cellInset={cellInset}
       keyExtractor={entry =>

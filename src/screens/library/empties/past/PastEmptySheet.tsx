@@ -1,6 +1,5 @@
 import { DateField } from '../../../../components/forms/DateField';
-import { Field } from '../../../../components/forms/Field';
-import { Segmented } from '../../../../components/forms/Segmented';
+import { SegmentedField } from '../../../../components/forms/SegmentedField';
 import { TextField } from '../../../../components/forms/TextField';
 import { Sheet } from '../../../../components/overlays/Sheet';
 import { Button } from '../../../../components/ui/Button';
@@ -21,14 +20,12 @@ export function PastEmptySheet({ bottleId }: { bottleId: string }) {
       footer={<Button label="Save" onPress={save} />}
     >
       <PerfumeChoice {...form} />
-      <Field label="Kind">
-        <Segmented
-          label="Kind"
-          names={BOTTLE_KIND_NAMES}
-          value={values.kind}
-          onChange={kind => change({ kind })}
-        />
-      </Field>
+      <SegmentedField
+        label="Kind"
+        names={BOTTLE_KIND_NAMES}
+        value={values.kind}
+        onChange={kind => change({ kind })}
+      />
       <TextField
         label="Size (ml)"
         placeholder="If you remember"

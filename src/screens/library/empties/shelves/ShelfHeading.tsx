@@ -3,23 +3,20 @@ import { Heading, Text } from '../../../../components/ui/Text';
 import { amountOf } from '../../../../domain/shelf/amount';
 import type { Shelf } from '../../../../domain/shelf/shelves';
 import {
-  describeAmount,
+  describeEmpties,
   describeMovement,
-  describeUnsized,
 } from '../../../../domain/shelf/wording';
-import { dotted } from '../../../../domain/text/wording';
 import { radius, space } from '../../../../theme/spacing';
 import { themedStyles } from '../../../../theme/useTheme';
 
 /** The top of a year's card. Its slots draw the rest. */
 export function ShelfHeading({ shelf }: { shelf: Shelf }) {
   const styles = useStyles();
-  const amount = amountOf(shelf.items);
   return (
     <Row wrap justify="space-between" align="baseline" style={styles.heading}>
       <Heading>{describeMovement('emptied', shelf.key)}</Heading>
       <Text variant="caption" color="muted">
-        {dotted(describeAmount(amount), describeUnsized(amount))}
+        {describeEmpties(amountOf(shelf.items))}
       </Text>
     </Row>
   );

@@ -5,6 +5,7 @@ import { Column } from '../../../../components/ui/Stack';
 import { columnsIn } from '../../../../domain/layout/pane';
 import { useAppSelector } from '../../../../state/hooks';
 import { selectShownShelves } from '../../../../state/selectors/empties';
+import { selectEmptiesFilters } from '../../../../state/slices/shelfSlice';
 import { useFontScale } from '../../../../theme/useTypography';
 import { SectionGrid } from '../../sections/SectionGrid';
 import { EmptyBottle } from './EmptyBottle';
@@ -17,6 +18,7 @@ const NARROWEST_SLOT = 96;
 
 export function Shelves({ above }: { above: ReactNode }) {
   const shelves = useAppSelector(selectShownShelves);
+  const { kind } = useAppSelector(selectEmptiesFilters);
   const { bottleId } = useSelection();
   const columns = columnsIn(usePane(), {
     narrowest: NARROWEST_SLOT * Math.min(useFontScale(), 1.5),
@@ -34,6 +36,7 @@ export function Shelves({ above }: { above: ReactNode }) {
       }
       whenEmpty={<NoMatches />}
       sections={shelves}
+      query={kind}
       columns={columns}
       keyOf={bottle => bottle.id}
       headingFor={shelf => <ShelfHeading shelf={shelf} />}

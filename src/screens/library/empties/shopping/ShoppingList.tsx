@@ -22,7 +22,7 @@ export function ShoppingList({ above }: { above: ReactNode }) {
   const dispatch = useAppDispatch();
   const sections = useAppSelector(selectShoppingList);
   const maybeCount = useAppSelector(selectMaybeCount);
-  const { maybes } = useAppSelector(selectEmptiesFilters);
+  const { kind, maybes } = useAppSelector(selectEmptiesFilters);
   const { bottleId } = useSelection();
 
   return (
@@ -38,6 +38,7 @@ export function ShoppingList({ above }: { above: ReactNode }) {
         </Column>
       }
       sections={sections}
+      query={kind}
       titles={NEED_NAMES}
       keyOf={({ perfume }) => perfume.id}
       cardFor={({ perfume, bottle }) => (

@@ -18,6 +18,10 @@ export function YearCard() {
   const dispatch = useAppDispatch();
   const years = useAppSelector(selectActiveYears);
   const year = useAppSelector(selectShownYear);
+  const figures = useAppSelector(state => selectInAndOut(state, year));
+  const hint = MOVEMENTS.some(movement => figures[movement].count > 0)
+    ? 'Tap a line to see its bottles.'
+    : 'Nothing yet this year.';
   const leftOut = useAppSelector(
     state =>
       year !== UNDATED && describeUndated(selectInAndOut(state, UNDATED)),
@@ -57,7 +61,7 @@ export function YearCard() {
         ))}
       </View>
       <Text variant="caption" color="muted">
-        Tap a line to see its bottles. {leftOut}
+        {hint} {leftOut}
       </Text>
     </Card>
   );
