@@ -69,7 +69,7 @@ export const TARN = house('Tarn', [
     rating: 3.5,
     ownership: 'owned',
     bottles: [
-      worn(10, { from: 1000, until: 690 }, { price: 22, buyAgain: 'no' }),
+      worn(10, { from: 1000, until: 690 }, { price: 22, buyAgain: 'yes' }),
     ],
   },
   {

@@ -9,6 +9,7 @@ import { dotted, formatNumber } from '../../../domain/text/wording';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectCollectionSummary } from '../../../state/selectors/collectionStats';
 import { viewChosen } from '../../../state/slices/librarySlice';
+import { allEmptiesShown } from '../../../state/slices/shelfSlice';
 
 export function SummaryTiles() {
   const dispatch = useAppDispatch();
@@ -21,6 +22,7 @@ export function SummaryTiles() {
   );
 
   function openEmpties() {
+    dispatch(allEmptiesShown());
     dispatch(viewChosen('empties'));
     openInLibrary('Home');
   }
