@@ -21,7 +21,7 @@ import {
   type Overlay,
 } from './contexts';
 import { Dialog } from './Dialog';
-import { DoubleTapShield } from './DoubleTapShield';
+import { useDoubleTapShield } from './useDoubleTapShield';
 
 interface Entry extends Overlay {
   content: ReactElement;
@@ -50,13 +50,14 @@ export function OverlayHost({ children }: PropsWithChildren) {
   const top = entries.at(-1);
   // Bridges the moment between one layer closing and the next opening.
   const lingering = useDeferredValue(top);
+  const { noteTouch, shield } = useDoubleTapShield(top !== undefined);
 
   return (
     <OpenOverlayContext value={open}>
       <Hidden role="main" when={top !== undefined} style={styles.fill}>
         {children}
       </Hidden>
-      <DoubleTapShield covered={top !== undefined} />
+      {shield}
       <Modal
         visible={(top ?? lingering) !== undefined}
         transparent
@@ -70,7 +71,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
         aria-labelledby={top?.titleId}
         onRequestClose={() => (top?.dismiss.current ?? top?.close)?.()}
       >
-        <GestureHandlerRootView>
+        <GestureHandlerRootView onStartShouldSetResponderCapture={noteTouch}>
           {entries.map(entry => (
             <Layer key={entry.titleId} entry={entry} onTop={entry === top} />
           ))}
