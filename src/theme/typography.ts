@@ -25,7 +25,7 @@ export const typography = {
   body: { fontSize: 15, lineHeight: 21 },
   detail: { fontSize: 14, lineHeight: 19 },
   control: { fontSize: 14, lineHeight: 19, fontWeight: '500' },
-  label: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
+  label: { fontSize: 13, lineHeight: 16, fontWeight: '500' },
   caption: { fontSize: 12, lineHeight: 17 },
   tag: { fontSize: 11, lineHeight: 15, fontWeight: '500' },
 } satisfies Record<string, TextStyle>;

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { PaneContext } from '../../components/layout/contexts';
@@ -9,6 +9,7 @@ import { useFocusWhen } from '../../components/layout/useFocusWhen';
 import { useSlide } from '../../components/layout/useSlide';
 import type { Pane } from '../../domain/layout/pane';
 import { space } from '../../theme/spacing';
+import { themedStyles } from '../../theme/useTheme';
 import { Dormant } from './Dormant';
 
 interface Props {
@@ -28,6 +29,7 @@ export function PaneView({
   onBack,
   children,
 }: PropsWithChildren<Props>) {
+  const styles = useStyles();
   const slide = useSlide({ axis: 'X', place, onSwipedAway: () => onBack?.() });
 
   return (
@@ -43,6 +45,7 @@ export function PaneView({
           </PaneContext>
         </View>
       </Animated.View>
+      {pane.y > 0 && <View style={styles.fold} />}
       {/* Android's own edge swipe arrives as Back. */}
       {onBack && Platform.OS !== 'android' && (
         <GestureDetector gesture={slide.swipe}>
@@ -53,8 +56,15 @@ export function PaneView({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
+  fold: {
+    position: 'absolute',
+    right: 0,
+    left: 0,
+    height: 1,
+    backgroundColor: colors.line,
+  },
   frame: { overflow: 'hidden' },
   fill: { flex: 1 },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space.lg },
-});
+}));

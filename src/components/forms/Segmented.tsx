@@ -21,16 +21,19 @@ export function Segmented<Value extends string>({
   onChange,
 }: Props<Value>) {
   const styles = useStyles();
+  const options = valuesOf(names);
+  // Equal widths, unless a word needs more.
+  const share = { minWidth: `${80 / options.length}%` } as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {valuesOf(names).map(option => (
+      {options.map(option => (
         <Touchable
           key={option}
           role="radio"
           aria-label={names[option]}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={styles.target}
+          style={[styles.target, share]}
         >
           <View style={[styles.segment, option === value && styles.chosen]}>
             <Text
@@ -56,7 +59,7 @@ const useStyles = themedStyles(colors => ({
   },
   target: {
     flexGrow: 1,
-    minWidth: TOUCH_TARGET,
+
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
     padding: 3,

@@ -65,7 +65,6 @@ export function StackHeader({
                 color="onGradient"
                 align="center"
                 maxScale={1.4}
-                numberOfLines={2}
               >
                 {subtitle}
               </Text>

@@ -14,8 +14,8 @@ import { useOverlay } from './contexts';
 
 interface Props {
   widest: number;
-  /** Rises from the bottom edge, where the layout docks sheets. */
-  dockable?: boolean;
+  /** How much of its top can be dragged. Only a panel with a grip docks at the bottom edge. */
+  grip?: number;
   onDismiss(): void;
 }
 
@@ -24,7 +24,7 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 /** The scrim and surface of a sheet or dialog, placed clear of hinge and keyboard. */
 export function Panel({
   widest,
-  dockable,
+  grip,
   onDismiss,
   children,
 }: PropsWithChildren<Props>) {
@@ -33,7 +33,7 @@ export function Panel({
   const typing = useSignal(useServices().display.keyboardHeight) > 0;
   const room = typing ? sheets.paneWithKeyboard : sheets.pane;
   const keyboard = useKeyboardOverlap(room);
-  const docked = Boolean(dockable) && sheets.docked;
+  const docked = grip !== undefined && sheets.docked;
 
   useImperativeHandle(useOverlay().dismiss, () => onDismiss);
   const slide = useSlide({
@@ -81,7 +81,7 @@ export function Panel({
           <PaneContext value={inside}>{children}</PaneContext>
           {docked && (
             <GestureDetector gesture={slide.swipe}>
-              <View style={styles.grip}>
+              <View collapsable={false} style={[styles.grip, { height: grip }]}>
                 <View style={styles.handle} />
               </View>
             </GestureDetector>
@@ -113,7 +113,7 @@ const useStyles = themedStyles(colors => ({
     top: 0,
     left: 64,
     right: 64,
-    height: 48,
+
     alignItems: 'center',
   },
   handle: {

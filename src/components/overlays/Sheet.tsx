@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/spacing';
+import { space, TOUCH_TARGET } from '../../theme/spacing';
 import { useLayout } from '../layout/contexts';
 import { Scroll } from '../layout/Scroll';
 import { IconButton } from '../ui/IconButton';
@@ -35,7 +35,11 @@ export function Sheet({
   const dismiss = onDismiss ?? close;
 
   return (
-    <Panel dockable widest={520} onDismiss={dismiss}>
+    <Panel
+      grip={title === undefined ? space.lg : TOUCH_TARGET}
+      widest={520}
+      onDismiss={dismiss}
+    >
       {title === undefined ? (
         <View style={styles.headless} />
       ) : (
@@ -74,7 +78,7 @@ const styles = StyleSheet.create({
   tall: { height: 560, flexShrink: 1 },
   footer: {
     paddingHorizontal: space.lg,
-    paddingTop: space.xs,
+    paddingTop: space.sm,
     paddingBottom: space.lg,
   },
   slimFooter: { paddingBottom: space.sm },

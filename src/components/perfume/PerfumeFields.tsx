@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type {
   ChipField,
   FormErrors,
@@ -32,6 +33,8 @@ export function IdentityFields({
   change,
   warning,
 }: PerfumeFieldsProps & { warning?: string }) {
+  const [typingIn, setTypingIn] = useState<string>();
+
   const line = (field: 'name' | 'brand' | 'perfumer', label: string) => (
     <Column gap="xs">
       <TextField
@@ -40,9 +43,12 @@ export function IdentityFields({
         error={errors[field]}
         autoCapitalize="words"
         autoCorrect={false}
-        onChange={text => change({ [field]: text })}
+        onChange={text => {
+          setTypingIn(field);
+          change({ [field]: text });
+        }}
       />
-      {field !== 'name' && values[field].trim() !== '' && (
+      {field !== 'name' && field === typingIn && (
         <Suggestions
           field={field}
           typed={values[field]}

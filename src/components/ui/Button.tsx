@@ -30,6 +30,7 @@ export function Button({
   const share = {
     flexGrow: 1,
     flexShrink: 1,
+    paddingHorizontal: space.sm,
     flexBasis: NARROWEST * useFontScale(),
   };
   return (

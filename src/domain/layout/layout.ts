@@ -83,7 +83,7 @@ function settleHinge({ width, height, insets, fold }: WindowMetrics): {
   return { insets, hinge };
 }
 
-function seamFor(width: number, listEnd: number): Seam | undefined {
+function seamFor(width: number, listEnd = Infinity): Seam | undefined {
   if (width < TWO_COLUMNS_FROM) {
     return undefined;
   }
@@ -146,9 +146,8 @@ export function layoutFor(metrics: WindowMetrics): Layout {
     : { ...insets, bottom: insets.bottom + BAR_HEIGHT };
 
   const frame = { x: 0, y: 0, width, height };
-  const seam =
-    hinge ?? seamFor(width, clear.left + LIST_WIDTH * Math.max(1, fontScale));
-  const window = paneAcross(frame, insets, seam);
+  const listEnd = clear.left + LIST_WIDTH * Math.max(1, fontScale);
+  const window = paneAcross(frame, insets, hinge ?? seamFor(width));
 
   return {
     insets,
@@ -156,7 +155,7 @@ export function layoutFor(metrics: WindowMetrics): Layout {
       ? { kind: 'rail', size: clear.left }
       : { kind: 'bar', size: clear.bottom },
     window,
-    tabs: paneAcross(frame, clear, seam),
+    tabs: paneAcross(frame, clear, hinge ?? seamFor(width, listEnd)),
     sheets: placeSheets(window),
   };
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SearchBox } from '../../../components/forms/SearchBox';
 import { Band } from '../../../components/layout/Band';
+import { usePane } from '../../../components/layout/contexts';
 import { useOpenOverlay } from '../../../components/overlays/contexts';
 import { useDialogs } from '../../../components/overlays/useDialogs';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -45,7 +46,7 @@ export function Toolbar() {
   };
 
   return (
-    <Band style={styles.toolbar}>
+    <Band style={usePane().short ? styles.slim : styles.toolbar}>
       <Row gap="sm">
         <Column fill>
           <SearchBox
@@ -76,4 +77,7 @@ export function Toolbar() {
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  toolbar: { paddingTop: space.sm, paddingBottom: space.xs },
+  slim: { paddingBottom: space.xs },
+});

@@ -34,7 +34,7 @@ export function PerfumeHeader({ perfume }: { perfume: Perfume }) {
     return (
       <StackHeader
         title={name}
-        subtitle={dotted(maker, stars)}
+        subtitle={dotted(maker, stars && `${rating}★`)}
         actions={actions}
       />
     );
