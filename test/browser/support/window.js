@@ -32,3 +32,23 @@ export async function halfFold(page, orientation, { width, height }) {
       ),
   };
 }
+
+export const FOLDED = { width: 344, height: 882 };
+export const UNFOLDED = { width: 852, height: 883 };
+
+/** Unfolds, rotates, splits, folds and rotates again, and runs `check` after each. */
+export async function reflow(page, check) {
+  for (const size of [
+    UNFOLDED,
+    { width: 829, height: 690 },
+    { width: 507, height: 690 },
+    { width: 882, height: 344 },
+    FOLDED,
+  ]) {
+    await page.setViewportSize(size);
+
+    // Long enough for a list to settle, and for anything that a reflow loses to be gone.
+    await page.waitForTimeout(400);
+    await check(size);
+  }
+}
