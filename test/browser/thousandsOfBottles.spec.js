@@ -3,8 +3,10 @@ import { anEmpty, anOpenBottle } from '../support/shelf';
 import {
   control,
   expect,
+  field,
   heading,
   openApp,
+  pick,
   tap,
   test,
   text,
@@ -73,6 +75,23 @@ for (const [view, subtitle] of [
     await expect(inView).toBeInViewport();
   });
 }
+
+test('the shelf in view holds still when another is added above it', async ({
+  page,
+}) => {
+  await tap(page, 'Empties');
+  const inView = await scrollFarDown(page);
+  const { x } = await inView.boundingBox();
+
+  await tap(page, 'Add a past empty');
+  await field(page, 'Name').fill('Wet Slate');
+  await pick(page, 'Emptied on', '2026-01-02');
+  await tap(page, 'Owned', 'Save');
+
+  await expect(text(page, '4,001 empties')).toBeVisible();
+  await expect(inView).toBeInViewport();
+  expect((await inView.boundingBox()).x).toBe(x);
+});
 
 test('a filter starts again from the top', async ({ page }) => {
   await tap(page, 'Empties');

@@ -40,7 +40,6 @@ function CurrencySheet({ label, value, onChange }: Props) {
       matches={CURRENCIES.filter(({ code, name }) =>
         matches(fold(`${code} ${name}`)),
       ).sort((a, b) => Number(b.code === value) - Number(a.code === value))}
-      keyOf={({ code }) => code}
       rowFor={({ code, name }) => (
         <MenuRow
           role="radio"

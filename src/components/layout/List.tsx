@@ -9,36 +9,39 @@ import { usePane } from './contexts';
 import { scrollPaddingOf } from './scrollPadding';
 import { useReflow } from './useReflow';
 
-interface Props<Item> extends FlashListProps<Item> {
+// Rows are keyed by index. By id, the list would chase a row that a new order moved.
+interface Props<Item> extends Omit<
+  FlashListProps<Item>,
+  'keyExtractor' | 'numColumns'
+> {
+  data: readonly Item[];
   /** The list returns to its top when this changes, as a search or a sort does. */
   query?: unknown;
-  /** The padding inside each cell's sides, which the margins make room for. */
-  cellInset?: number;
+  /** For a grid: how many columns it has, and where an earlier row's first cell is now. */
+  grid?: { columns: number; indexOf(earlierRow: Item): number };
 }
 
-// It would follow a row to its new place when the order changes.
-const STAY_PUT = { disabled: true };
+function firstMostlyShown<Item>(list: FlashListRef<Item>, offset: number) {
+  const index = list.getFirstVisibleIndex();
+  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+  return list.getFirstItemOffset() + y + height / 2 < offset
+    ? index + 1
+    : index;
+}
 
 /** A virtualised list within its pane's margins. The same item stays in view through a reflow. */
-export function List<Item>({ query, cellInset = 0, ...props }: Props<Item>) {
+export function List<Item>({ data, query, grid, ...props }: Props<Item>) {
   const pane = usePane();
   const list = useRef<FlashListRef<Item>>(null);
-  const firstInView = useRef(0);
-
-  // Rows would keep the heights that they had in a grid. This has to come before
-  // the list's own layout effect, so it cannot be an effect of ours.
-  const columns = useRef(props.numColumns);
-  if (columns.current !== props.numColumns) {
-    columns.current = props.numColumns;
-    list.current?.clearLayoutCacheOnUpdate();
-  }
+  const anchor = useRef<{ index: number; row?: Item }>({ index: 0 });
 
   const settling = useReflow(
-    `${pane.contentWidth}×${pane.height}/${props.numColumns}`,
+    `${pane.contentWidth}×${pane.height}/${grid?.columns}`,
     () => {
-      if (firstInView.current > 0) {
+      const { index, row } = anchor.current;
+      if (index > 0 && row) {
         list.current?.scrollToIndex({
-          index: firstInView.current,
+          index: grid?.indexOf(row) ?? index,
           animated: false,
         });
       }
@@ -46,24 +49,25 @@ export function List<Item>({ query, cellInset = 0, ...props }: Props<Item>) {
   );
 
   useEffect(() => {
-    firstInView.current = 0;
+    anchor.current = { index: 0 };
     list.current?.scrollToTop({ animated: false });
   }, [query]);
 
   return (
     <FlashList
       ref={list}
-      onScrollBeginDrag={Keyboard.dismiss}
+      data={data}
+      contentContainerStyle={scrollPaddingOf(pane)}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={STAY_PUT}
-      contentContainerStyle={{
-        ...scrollPaddingOf(pane),
-        paddingLeft: pane.padding.left - cellInset,
-        paddingRight: pane.padding.right - cellInset,
-      }}
-      onScroll={() => {
-        if (!settling.current) {
-          firstInView.current = list.current?.getFirstVisibleIndex() ?? 0;
+      onScrollBeginDrag={Keyboard.dismiss}
+      onScroll={({ nativeEvent }) => {
+        const holdsPlace = settling.current && anchor.current.index > 0;
+        if (list.current && !holdsPlace) {
+          const index = firstMostlyShown(
+            list.current,
+            nativeEvent.contentOffset.y,
+          );
+          anchor.current = { index, row: data[index] };
         }
       }}
       {...props}

@@ -10,7 +10,7 @@ interface Props<Item> {
   search: string;
   onSearch(text: string): void;
   matches: readonly Item[];
-  keyOf(item: Item): string;
+
   rowFor(item: Item): ReactElement;
   footer?: ReactNode;
 }
@@ -20,7 +20,7 @@ export function SearchSheet<Item>({
   search,
   onSearch,
   matches,
-  keyOf,
+
   rowFor,
   ...sheet
 }: Props<Item>) {
@@ -32,7 +32,7 @@ export function SearchSheet<Item>({
       <List
         data={matches}
         query={search}
-        keyExtractor={keyOf}
+
         renderItem={({ item }) => rowFor(item)}
         ListEmptyComponent={
           <EmptyState

@@ -40,7 +40,6 @@ export function PerfumePicker({
       search={search}
       onSearch={setSearch}
       matches={searchPerfumes(offered, search)}
-      keyOf={perfume => perfume.id}
       rowFor={perfume => (
         <MenuRow
           label={perfume.name}

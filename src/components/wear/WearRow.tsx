@@ -32,8 +32,7 @@ export const WearRow = memo(({ wear }: { wear: Wear }) => {
         </Text>
         {wear.note ? <Text variant="detail">{wear.note}</Text> : null}
       </Column>
-      {/* Keyed, or focus would follow a deleted row's recycled button down the list. */}
-      <EntryMenu key={wear.id} title={spoken(date, time)} {...actions} />
+      <EntryMenu title={spoken(date, time)} {...actions} />
     </Row>
   );
 });

@@ -1,7 +1,7 @@
 import { kindOf, type Bottle, type BottleKind } from '../records/bottle';
 import type { Names } from '../records/names';
 import type { Groups } from '../regroup';
-import { sectionsOf, type Section } from './sections';
+import { sectionsOf, type Section } from '../sections';
 
 /** A year's empties. */
 export type Shelf = Section<number, Bottle>;

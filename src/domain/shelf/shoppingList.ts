@@ -9,7 +9,7 @@ import type { Perfume } from '../records/perfume';
 import { regroup, type Groups } from '../regroup';
 import { compareText } from '../text/fold';
 import { perfumeByPerfume } from './perfumeByPerfume';
-import { sectionsOf } from './sections';
+import { sectionsOf } from '../sections';
 import { isOfKind, type KindFilter } from './shelves';
 
 export type Need = 'gone' | 'low' | 'stocked' | 'maybe';

@@ -48,7 +48,7 @@ export function HistoryScreen() {
       <List
         data={historyRows(wears)}
         getItemType={row => row.kind}
-        keyExtractor={row => (row.kind === 'wear' ? row.wear.id : row.month)}
+
         renderItem={({ item }) => <HistoryItem row={item} />}
         ListEmptyComponent={
           <EmptyState

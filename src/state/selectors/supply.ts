@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { valuesOf } from '../../domain/records/names';
 import { paceUpTo } from '../../domain/shelf/pace';
-import { sectionsOf } from '../../domain/shelf/sections';
+import { sectionsOf } from '../../domain/sections';
 import { STANDING_NAMES, supplyOf } from '../../domain/shelf/supply';
 import { selectToday } from '../slices/todaySlice';
 import type { RootState } from '../store';

@@ -2,7 +2,7 @@ import { useSelection } from '../../../components/navigation/selection';
 import { STANDING_NAMES } from '../../../domain/shelf/supply';
 import { useAppSelector } from '../../../state/hooks';
 import { selectHoldings } from '../../../state/selectors/supply';
-import { CardSections } from '../sections/CardSections';
+import { CardSections } from '../CardSections';
 import { BottleCard } from './BottleCard';
 import { NoBottles } from './NoBottles';
 import { SupplyCard } from './SupplyCard';
@@ -18,7 +18,6 @@ export function Bottles() {
       header={<SupplyCard />}
       sections={sections}
       titles={STANDING_NAMES}
-      keyOf={({ bottle }) => bottle.id}
       cardFor={({ bottle }) => (
         <BottleCard bottleId={bottle.id} selected={bottle.id === bottleId} />
       )}

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 import { usePane } from '../../../components/layout/contexts';
-import { List } from '../../../components/layout/List';
+import { Grid } from '../../../components/layout/Grid';
 import { useSelection } from '../../../components/navigation/selection';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -24,6 +24,7 @@ const NARROWEST_ROW = 304;
 export function PerfumeList() {
   const dispatch = useAppDispatch();
   const perfumes = useAppSelector(selectShownPerfumes);
+  const sections = useMemo(() => [{ key: 'all', items: perfumes }], [perfumes]);
   const query = useAppSelector(state =>
     JSON.stringify([
       selectSearch(state),
@@ -44,22 +45,18 @@ export function PerfumeList() {
   });
 
   return (
-    <List
-      data={perfumes}
+    <Grid
+      sections={sections}
       query={query}
-      numColumns={widths.length}
-      cellInset={space.xs}
-      keyExtractor={perfume => perfume.id}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <PerfumeCard
-            perfume={item}
-            shape={grid ? 'tile' : rowShape}
-            selected={item.id === perfumeId}
-          />
-        </View>
+      columns={widths.length}
+      cellFor={perfume => (
+        <PerfumeCard
+          perfume={perfume}
+          shape={grid ? 'tile' : rowShape}
+          selected={perfume.id === perfumeId}
+        />
       )}
-      ListEmptyComponent={
+      whenEmpty={
         <EmptyState
           icon="magnify"
           title="No matches"
@@ -75,7 +72,3 @@ export function PerfumeList() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { flexGrow: 1, paddingHorizontal: space.xs, paddingBottom: space.sm },
-});

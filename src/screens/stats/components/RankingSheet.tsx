@@ -28,7 +28,7 @@ export function RankingSheet({ period, onOpen }: Props) {
       </Band>
       <List
         data={ranking}
-        keyExtractor={({ perfume }) => perfume.id}
+
         renderItem={({ item, index }) => (
           <RankedRow
             numbered

@@ -14,7 +14,7 @@ import { selectWearCountFrom } from '../../../../state/selectors/empties';
 import { selectPerfume } from '../../../../state/selectors/records';
 import { radius, space } from '../../../../theme/spacing';
 import { themedStyles } from '../../../../theme/useTheme';
-import { PLANK } from './ShelfSlot';
+import { PLANK } from './ShelfRow';
 
 interface Props {
   bottle: Bottle;

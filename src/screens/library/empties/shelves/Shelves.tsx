@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { usePane } from '../../../../components/layout/contexts';
+import { Grid } from '../../../../components/layout/Grid';
 import { useSelection } from '../../../../components/navigation/selection';
 import { Column } from '../../../../components/ui/Stack';
 import { columnsIn } from '../../../../domain/layout/pane';
@@ -7,11 +8,11 @@ import { useAppSelector } from '../../../../state/hooks';
 import { selectShownShelves } from '../../../../state/selectors/empties';
 import { selectEmptiesFilters } from '../../../../state/slices/shelfSlice';
 import { useFontScale } from '../../../../theme/useTypography';
-import { SectionGrid } from '../../sections/SectionGrid';
+
 import { EmptyBottle } from './EmptyBottle';
 import { NoMatches } from '../NoMatches';
 import { ShelfHeading } from './ShelfHeading';
-import { ShelfSlot } from './ShelfSlot';
+import { ShelfRow } from './ShelfRow';
 import { YearCard } from '../year/YearCard';
 
 const NARROWEST_SLOT = 96;
@@ -27,7 +28,7 @@ export function Shelves({ above }: { above: ReactNode }) {
   }).widths.length;
 
   return (
-    <SectionGrid
+    <Grid
       header={
         <Column gap="sm">
           {above}
@@ -38,12 +39,10 @@ export function Shelves({ above }: { above: ReactNode }) {
       sections={shelves}
       query={kind}
       columns={columns}
-      keyOf={bottle => bottle.id}
+      RowFrame={ShelfRow}
       headingFor={shelf => <ShelfHeading shelf={shelf} />}
-      cellFor={(bottle, place, count) => (
-        <ShelfSlot place={place} count={count} columns={columns}>
-          <EmptyBottle bottle={bottle} selected={bottle.id === bottleId} />
-        </ShelfSlot>
+      cellFor={bottle => (
+        <EmptyBottle bottle={bottle} selected={bottle.id === bottleId} />
       )}
     />
   );

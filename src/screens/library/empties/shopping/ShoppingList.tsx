@@ -14,7 +14,7 @@ import {
   emptiesFiltered,
   selectEmptiesFilters,
 } from '../../../../state/slices/shelfSlice';
-import { CardSections } from '../../sections/CardSections';
+import { CardSections } from '../../CardSections';
 import { NoMatches } from '../NoMatches';
 import { WantedCard } from './WantedCard';
 
@@ -40,7 +40,6 @@ export function ShoppingList({ above }: { above: ReactNode }) {
       sections={sections}
       query={kind}
       titles={NEED_NAMES}
-      keyOf={({ perfume }) => perfume.id}
       cardFor={({ perfume, bottle }) => (
         <WantedCard
           perfume={perfume}

@@ -25,7 +25,7 @@ export function MovedSheet({ movement, year, onPick }: Props) {
     <Sheet tall title={describeMovement(movement, year)}>
       <List
         data={bottles}
-        keyExtractor={bottle => bottle.id}
+
         renderItem={({ item }) => (
           <MovedRow
             bottleId={item.id}
