@@ -65,10 +65,11 @@ test('the second tap of a slow double tap presses nothing behind the sheet', asy
   const behind = await control(page, 'Calendar').boundingBox();
   await tap(page, 'Log wear', 'Cedar Dusk');
   await page.clock.pauseAt(new Date('2026-05-19T09:45:00+02:00'));
-  await tap(page, 'Save');
+  const tapSaveAboveIt = () => page.mouse.click(behind.x + 20, behind.y + 20);
+  await tapSaveAboveIt();
   await page.clock.runFor(150);
   await expect(sheetOf(page)).toHaveCount(0);
-  await page.mouse.click(behind.x + 20, behind.y + 20);
+  await tapSaveAboveIt();
   await page.clock.resume();
 
   await tap(page, /^Cedar Dusk, Owned, Today/);
