@@ -35,7 +35,7 @@ const compareBottles = (a: Bottle, b: Bottle): number =>
   compareText(a.id, b.id);
 
 export const perfumesById = indexById<Perfume>();
-export const bottlesById = indexById<Bottle>();
+const bottlesById = indexById<Bottle>();
 export const bottlesByPerfume = indexByPerfume(compareBottles);
 export const wearsByPerfume = indexByPerfume(compareWears);
 

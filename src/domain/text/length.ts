@@ -1,5 +1,5 @@
 /** Limits count code points, so an emoji costs one and is never cut in half. */
-export const lengthOf = (text: string): number => [...text].length;
+const lengthOf = (text: string): number => [...text].length;
 
 export const fits = (text: string, limit: number): boolean =>
   text.length <= limit || lengthOf(text) <= limit;

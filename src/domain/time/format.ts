@@ -1,6 +1,6 @@
 import { yearOf, type ClockTime, type Day, type Month } from './stamp';
 
-export const MONTH_NAMES = [
+const MONTH_NAMES = [
   'January',
   'February',
   'March',

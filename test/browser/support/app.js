@@ -15,7 +15,7 @@ export const test = base.extend({
 });
 
 /** A Tuesday morning in Berlin. The clock runs on from here. */
-export const NOW = '2026-05-19T09:41:00+02:00';
+const NOW = '2026-05-19T09:41:00+02:00';
 
 /** Opens a fresh install: empty, with `journal`'s records, or with the sample. */
 export async function openApp(page, { journal, sample, now = NOW } = {}) {
