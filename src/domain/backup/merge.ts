@@ -5,7 +5,9 @@ import {
   type Journal,
   type JournalContents,
 } from '../journal/journal';
+import type { Bottle } from '../records/bottle';
 import type { Tag } from '../records/tag';
+import type { Wear } from '../records/wear';
 import { compareStamps, type Stamp } from '../time/stamp';
 import { byId, distinctTags, withoutStrayBottles } from './consistency';
 import type { RecordCounts } from './counts';
@@ -23,20 +25,36 @@ interface Versioned extends Identified {
 const isLater = ({ updatedAt: a }: Versioned, { updatedAt: b }: Versioned) =>
   a !== undefined && (b === undefined || compareStamps(a, b) > 0);
 
-/** Every record of both sides, in its latest version. A tie keeps the local one. */
-function latestOf<Item extends Versioned>(
+/** A tie keeps the local one. */
+const laterOf = <Item extends Versioned>(own: Item, theirs: Item): Item =>
+  isLater(theirs, own) ? theirs : own;
+
+/** Every record of both sides, in one version. */
+function unionOf<Item extends Versioned>(
   local: ReadonlyMap<string, Item>,
   incoming: readonly Item[],
+  choose: (own: Item, theirs: Item) => Item = laterOf,
 ): Item[] {
-  const latest = new Map(local);
+  const union = new Map(local);
   incoming.forEach(item => {
     const own = local.get(item.id);
-    if (!own || isLater(item, own)) {
-      latest.set(item.id, item);
-    }
+    union.set(item.id, own ? choose(own, item) : item);
   });
-  return [...latest.values()];
+  return [...union.values()];
 }
+
+/** A wear that has no bottle because its own side lost it takes its other version's. */
+const relinked = (
+  wear: Wear,
+  { bottleId, perfumeId }: Wear,
+  itsBottles: ReadonlyMap<string, Bottle>,
+): Wear =>
+  !wear.bottleId &&
+  bottleId &&
+  !itsBottles.has(bottleId) &&
+  perfumeId === wear.perfumeId
+    ? { ...wear, bottleId }
+    : wear;
 
 // Old versions are removed, since new ones may belong in other buckets.
 function editTowards<Item extends Identified>(
@@ -65,15 +83,20 @@ export function mergeBackup(journal: Journal, backup: JournalContents): Merge {
   const bottles = byId(allIn(journal.bottles));
   const wears = byId(allIn(journal.wears));
 
-  const mergedBottles = latestOf(bottles, backup.bottles);
+  const theirBottles = byId(backup.bottles);
+  const mergedBottles = unionOf(bottles, backup.bottles);
   // The winning version of a bottle may belong to another perfume than its wears.
   const mergedWears = withoutStrayBottles(
-    latestOf(wears, backup.wears),
+    unionOf(wears, backup.wears, (own, theirs) =>
+      isLater(theirs, own)
+        ? relinked(theirs, own, theirBottles)
+        : relinked(own, theirs, bottles),
+    ),
     mergedBottles,
   );
 
   const edit = {
-    perfumes: editTowards(perfumes, latestOf(perfumes, backup.perfumes)),
+    perfumes: editTowards(perfumes, unionOf(perfumes, backup.perfumes)),
     bottles: editTowards(bottles, mergedBottles),
     wears: editTowards(wears, mergedWears),
     tags: { put: newTags(allIn(journal.tags), backup.tags), remove: [] },

@@ -5,7 +5,7 @@ import { COLLECTIONS } from '../../../src/domain/journal/collections';
 import { contentsOf } from '../../../src/domain/journal/journal';
 import { anyJournal } from '../../support/anyJournal';
 import { exportedAndImported } from '../../support/backups';
-import { aJournal, aPerfume, aWear } from '../../support/records';
+import { aBottle, aJournal, aPerfume, aWear } from '../../support/records';
 
 const perfume = aPerfume();
 const perfumes = [perfume];
@@ -56,6 +56,31 @@ test('deleted records return, and local records and settings stay', () => {
     aJournal({ perfumes: [newer, perfume], wears: [wear], settings }),
   );
   expect(added).toEqual({ perfumes: 1, bottles: 0, wears: 1, tags: 0 });
+});
+
+describe('a wear whose later version has no bottle', () => {
+  const bottle = aBottle(perfume);
+  const linked = {
+    perfumes,
+    bottles: [bottle],
+    wears: [{ ...wear, bottleId: bottle.id }],
+  };
+  const later = { ...wear, note: 'later', updatedAt: wear.wornAt };
+  const withoutBottle = { perfumes, wears: [later] };
+
+  test.each([
+    ['the journal', withoutBottle, linked],
+    ['the backup', linked, withoutBottle],
+  ])('gets back one that %s had lost, once', (_, local, backup) => {
+    const merged = merge(local, backup);
+
+    expect(merged.wears).toEqual([{ ...later, bottleId: bottle.id }]);
+    expect(hasAny(merge(merged, backup).changed)).toBe(false);
+  });
+
+  test('stays without one that was there all along', () => {
+    expect(merge({ ...linked, wears: [later] }, linked).wears).toEqual([later]);
+  });
 });
 
 test('tags match by kind and label, whatever their ids', () => {
