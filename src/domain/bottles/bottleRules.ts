@@ -18,13 +18,20 @@ export interface BottleChange {
   after: Bottle;
 }
 
-/** `perfume` is one that was created or marked as owned along with the bottle. */
+interface BottleToSave {
+  bottle: Bottle;
+  /** One that was created or marked as owned along with the bottle. */
+  perfume?: Perfume;
+  /** Its older bottles, which must not come back with it. */
+  gone?: readonly Bottle[];
+}
+
 export const putBottle = (
   journal: Journal,
-  { bottle, perfume }: { bottle: Bottle; perfume?: Perfume },
+  { bottle, perfume, gone = [] }: BottleToSave,
 ): Journal =>
   editJournal(journal, {
-    bottles: { put: [bottle] },
+    bottles: { put: [...gone, bottle] },
     perfumes: { put: perfume && [perfume] },
   });
 

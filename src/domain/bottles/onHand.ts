@@ -1,12 +1,15 @@
-import type { Bottle } from '../records/bottle';
-import type { Perfume } from '../records/perfume';
+import type { Bottle, Parting } from '../records/bottle';
+import type { Ownership, Perfume } from '../records/perfume';
 import type { Day } from '../time/stamp';
 
+/** A perfume that was sold or given away took its unfinished bottles with it. */
+export const LEFT_WITH_PERFUME: Partial<Record<Ownership, Parting>> = {
+  sold: 'sold',
+  gifted_away: 'gifted',
+};
+
 export const isOnHand = (bottle: Bottle, { ownership }: Perfume): boolean =>
-  bottle.status !== 'empty' &&
-  !bottle.parted &&
-  ownership !== 'sold' &&
-  ownership !== 'gifted_away';
+  bottle.status !== 'empty' && !bottle.parted && !LEFT_WITH_PERFUME[ownership];
 
 /** The day it was emptied or parted with, if that is known. */
 export const dayGone = (bottle: Bottle): Day | undefined =>

@@ -7,9 +7,9 @@ import type {
   FormState,
   PastEmptyValues,
 } from '../../domain/forms/values';
+import { markedOwned } from '../../domain/perfumes/perfumeRules';
 import { offersToMarkOwned } from '../../domain/perfumes/warnings';
 import type { Bottle } from '../../domain/records/bottle';
-import { revise } from '../../domain/records/revise';
 import { dayOf } from '../../domain/time/stamp';
 import { newId, now } from '../fresh';
 import { selectBottle, selectPerfume } from '../selectors/records';
@@ -36,13 +36,12 @@ export const saveBottle =
       return { ...errors, perfumeId: NO_PERFUME };
     }
     if (bottle && bottle !== saved) {
-      const perfume =
+      const owned =
         !saved &&
         form.values.markOwned &&
-        offersToMarkOwned(owner, bottle.status)
-          ? revise(owner, { ownership: 'owned' }, at)
-          : undefined;
-      dispatch(watchingBottle(id, bottleSaved({ bottle, perfume })));
+        offersToMarkOwned(owner, bottle.status) &&
+        markedOwned(getState().journal, owner, at);
+      dispatch(watchingBottle(id, bottleSaved({ bottle, ...owned })));
     }
     return errors;
   };

@@ -146,6 +146,28 @@ test.each([
   expect(user.perfume(perfumeId).ownership).toBe(ownership);
 });
 
+test.each([
+  ['sold', 'sold'],
+  ['gifted_away', 'gifted'],
+])(
+  'buying a %s perfume again brings back none of its old bottles',
+  (ownership, how) => {
+    const fig = aPerfume({ ownership });
+    const unfinished = aBottle(fig, { status: 'in_use', remainingPct: 60 });
+    const others = [
+      aBottle(fig, { status: 'empty', remainingPct: 0 }),
+      aBottle(fig, { parted: { how: 'lost', on: '2025-03-01' } }),
+    ];
+    user = aCollector({ perfumes: [fig], bottles: [unfinished, ...others] });
+    user.savesBottle('new', { perfumeId: fig.id });
+    user.savesWear('w', { perfumeId: fig.id });
+
+    expect(user.bottle(unfinished.id).parted).toEqual({ how });
+    expect(others.map(({ id }) => user.bottle(id))).toEqual(others);
+    expect(user.wear('w').bottleId).toBe('new');
+  },
+);
+
 describe('a past empty', () => {
   const adds = typed =>
     user.does(savePastEmpty('b', { ...BLANK_PAST_EMPTY, ...typed }));
