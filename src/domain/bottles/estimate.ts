@@ -1,14 +1,17 @@
 import type { Journal } from '../journal/journal';
 import { wearsOf } from '../journal/lookups';
 import type { Bottle } from '../records/bottle';
+import { daysSpanned } from '../time/relative';
 import { dayOf, shiftDay, type Day } from '../time/stamp';
 import { wearsFrom } from './figures';
 import { perBottle } from './perBottle';
 import { sprayRate, spraysIn, usualSprays, wornBetween } from './sprays';
 
 const LOW_LEVEL = 20;
-const PACE = { days: 90, wears: 5 };
+const RECENT_DAYS = 90;
 const LONGEST_FORECAST_DAYS = 100 * 365;
+
+export const ENOUGH_FOR_A_PACE = { days: 14, wears: 5 };
 
 export interface Level {
   /** The estimate if there is one, otherwise what the user last set. */
@@ -55,14 +58,20 @@ export function runsOutOn(
   today: Day,
 ): Day | undefined {
   const { spraysLeft } = levelOf(journal, bottle);
-  const start = shiftDay(today, 1 - PACE.days);
-  const recent = wearsFrom(journal, bottle).filter(
-    ({ wornAt }) => dayOf(wornAt) >= start,
-  );
-  if (!spraysLeft || recent.length < PACE.wears) {
+  const start = shiftDay(today, 1 - RECENT_DAYS);
+  const wears = wearsFrom(journal, bottle);
+  const recent = wears.filter(({ wornAt }) => dayOf(wornAt) >= start);
+  if (!spraysLeft || !wears[0] || recent.length < ENOUGH_FOR_A_PACE.wears) {
     return undefined;
   }
+  // The days before it was in use say nothing of how fast it goes.
+  const daysInUse = Math.max(
+    daysSpanned(bottle.openedOn ?? today, today),
+    daysSpanned(dayOf(wears[0].wornAt), today),
+    ENOUGH_FOR_A_PACE.days,
+  );
   const usual = usualSprays(wearsOf(journal, bottle.perfumeId));
-  const days = Math.round((spraysLeft / spraysIn(recent, usual)) * PACE.days);
+  const spraysADay = spraysIn(recent, usual) / Math.min(daysInUse, RECENT_DAYS);
+  const days = Math.round(spraysLeft / spraysADay);
   return days > LONGEST_FORECAST_DAYS ? undefined : shiftDay(today, days);
 }

@@ -2,7 +2,7 @@ import { oncePer } from '../cache';
 import type { Journal } from '../journal/journal';
 import { bottlesOf, findPerfume } from '../journal/lookups';
 import { kindOf, type Bottle } from '../records/bottle';
-import { daysBetween } from '../time/relative';
+import { daysSpanned } from '../time/relative';
 import { yearOf, type Day } from '../time/stamp';
 import { isOnHand } from './onHand';
 import { perBottle } from './perBottle';
@@ -27,7 +27,7 @@ export function daysLasted({
   emptiedOn,
 }: Bottle): number | undefined {
   return openedOn && emptiedOn && openedOn <= emptiedOn
-    ? daysBetween(openedOn, emptiedOn) + 1
+    ? daysSpanned(openedOn, emptiedOn)
     : undefined;
 }
 

@@ -1,16 +1,16 @@
+import { ENOUGH_FOR_A_PACE } from '../bottles/estimate';
 import { wearsFrom } from '../bottles/figures';
 import { sprayRate, spraysIn, usualSprays } from '../bottles/sprays';
 import { groupBy } from '../groupBy';
 import type { Journal } from '../journal/journal';
 import { bottlesOf, wearsOf } from '../journal/lookups';
 import type { Perfume } from '../records/perfume';
-import { daysBetween } from '../time/relative';
+import { daysSpanned } from '../time/relative';
 import { dayOf, shiftDay, type Day } from '../time/stamp';
 import { perfumeByPerfume } from './perfumeByPerfume';
 import { adjustSums, toMicrolitres } from './sums';
 
 const YEAR = 365;
-const ENOUGH_FOR_A_PACE = { days: 14, wears: 5 };
 const NO_USE = { microlitres: 0, counted: 0, leftOut: 0 };
 
 export interface Pace {
@@ -60,7 +60,7 @@ export function paceUpTo(today: Day): (journal: Journal) => Pace | undefined {
     // The days before the journal began say nothing of how much is worn.
     const began = firstDayWorn(journal);
     const since = began > yearAgo ? began : undefined;
-    const days = daysBetween(since ?? yearAgo, today) + 1;
+    const days = daysSpanned(since ?? yearAgo, today);
     return counted < ENOUGH_FOR_A_PACE.wears || days < ENOUGH_FOR_A_PACE.days
       ? undefined
       : { microlitresADay: microlitres / days, since, leftOut };

@@ -7,6 +7,10 @@ const DAY_MS = 86_400_000;
 export const daysBetween = (from: Day, to: Day): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+/** Both days included. */
+export const daysSpanned = (from: Day, to: Day): number =>
+  daysBetween(from, to) + 1;
+
 export const nameOfRecentDay = (day: Day, today: Day): string | undefined =>
   ['Today', 'Yesterday'][daysBetween(day, today)];
 

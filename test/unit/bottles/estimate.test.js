@@ -108,6 +108,20 @@ test('a forecast needs 5 wears in the last 90 days', () => {
   expect(runsOutOn(journal, bottle, '2026-04-02')).toBeUndefined();
 });
 
+test.each([
+  ['its first wear', undefined, '2026-01-21', 20],
+  ['an earlier opening', '2025-12-23', '2026-01-21', 30],
+  ['14 days ago at the latest', undefined, '2026-01-06', 14],
+  ['90 days ago at the earliest', '2025-01-01', '2026-01-21', 90],
+])('a forecast takes its pace from %s', (_, openedOn, today, days) => {
+  // Half is gone, so the rest takes as long again.
+  const { journal, bottle } = lived(10, set(100), worn(5, 12));
+
+  expect(runsOutOn(journal, { ...bottle, openedOn }, today)).toBe(
+    shiftDay(today, days),
+  );
+});
+
 test('a deleted wear corrects the estimate, and another perfume’s wear recomputes nothing', () => {
   const { journal, bottle, wears, level } = lived(10, set(100), worn(2, 12));
   const other = aWear(aPerfume(), wears[0].wornAt);
