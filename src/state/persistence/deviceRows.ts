@@ -1,6 +1,6 @@
 import { hashOf } from '../../domain/text/hash';
 import type { RootState } from '../store';
-import type { Rows } from './rows';
+import { MAX_ROW_LENGTH, type Rows } from './rows';
 
 // What is kept beside the journal, a row each. None of it enters a backup.
 
@@ -49,10 +49,15 @@ export function encodeDeviceState(
   return new Map(
     Object.entries(valuesOf(after))
       .filter(([key, value]) => value !== old[key])
-      .map(([key, value]) => [
-        key,
-        JSON.stringify({ value, checksum: checksumOf(value) }),
-      ]),
+      .map(
+        ([key, value]) =>
+          [
+            key,
+            JSON.stringify({ value, checksum: checksumOf(value) }),
+          ] as const,
+      )
+      // A row that cannot be read back would keep the journal shut.
+      .filter(([, text]) => text.length <= MAX_ROW_LENGTH),
   );
 }
 

@@ -4,10 +4,7 @@ import { COLLECTIONS } from '../../domain/journal/collections';
 import type { Journal } from '../../domain/journal/journal';
 import { jsonLinesOf, jsonListOf } from '../../domain/json/jsonList';
 import { HEADER_KEY, rowKey, type Header } from './layout';
-import { REMOVED, textLengthOf, type Rows } from './rows';
-
-// Android cannot read a row over 2 MB, and a character takes up to three bytes.
-const MAX_ROW_LENGTH = 500_000;
+import { MAX_ROW_LENGTH, REMOVED, textLengthOf, type Rows } from './rows';
 
 function partsOf(lines: readonly string[]): string[] {
   if (lines.length === 0) {

@@ -9,7 +9,7 @@ import {
 } from './deviceRows';
 import { createJournalEncoder } from './journalEncoder';
 import { HEADER_KEY, isJournalKey } from './layout';
-import { readableRows, readRows } from './rows';
+import { readRows } from './rows';
 import { createRowWriter } from './rowWriter';
 
 export type SavedState = DeviceState & { journal: Journal };
@@ -48,7 +48,7 @@ export async function openStorage(
   }
   const [journal, deviceRows] = await Promise.all([
     readJournal(services, keys),
-    readableRows(storage, deviceKeysOf(initial)),
+    readRows(storage, deviceKeysOf(initial)),
   ]);
   const device = decodeDeviceState(initial, deviceRows);
 

@@ -6,6 +6,9 @@ export type Rows = Map<string, string>;
 /** Written in place of a row, so that removing it is part of the transaction. */
 export const REMOVED = '';
 
+// Android cannot read a row over 2 MB, and a character takes up to three bytes.
+export const MAX_ROW_LENGTH = 500_000;
+
 // SQLite limits how many keys one query may name.
 const KEYS_PER_READ = 500;
 

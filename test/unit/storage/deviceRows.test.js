@@ -11,7 +11,7 @@ import {
   sortChosen,
 } from '../../../src/state/slices/librarySlice';
 import { exportBackup } from '../../../src/state/thunks/backup';
-import { deleteAllData } from '../../../src/state/thunks/storage';
+import { deleteAllData, loadJournal } from '../../../src/state/thunks/storage';
 import { memoryDocuments } from '../../support/backups';
 import { journalIn, launch, storageWith } from '../../support/launch';
 import { diskError, memorySecrets } from '../../support/memoryStorage';
@@ -81,17 +81,30 @@ describe('an unsaved form', () => {
           storage.rows.get(DRAFTS).replace('values', 'valuez'),
         ),
     ],
-    [
-      'unreadable',
-      () =>
-        (storage.faults.read = keys => keys.includes(DRAFTS) && diskError()),
-    ],
   ])('whose row is %s does not keep the journal shut', async (_, spoil) => {
     spoil();
     const state = await relaunch();
 
     expect(state.journal).toEqual(journal);
     expect(state.drafts).toEqual({});
+  });
+
+  test('whose row fails to read is there after Retry', async () => {
+    storage.faults.read = keys => keys.includes(DRAFTS) && diskError();
+    store = await launch(storage);
+    expect(store.getState().storage.load).toBe('unreadable');
+
+    storage.faults = {};
+    await store.dispatch(loadJournal());
+    expect(Object.values(store.getState().drafts)).toEqual([draft]);
+  });
+
+  test('that grows too large for a phone to read stays as it last was', async () => {
+    const values = { ...initial, memory: 'x'.repeat(3_000_000) };
+    store.dispatch(draftChanged({ ...draft, values }));
+    await settle();
+
+    expect(Object.values((await relaunch()).drafts)).toEqual([draft]);
   });
 });
 
