@@ -1,18 +1,15 @@
-import { CURRENCIES, digitsOf, toMajorUnits, toMinorUnits } from './currencies';
+import { digitsOf, toMajorUnits, toMinorUnits } from './currencies';
 import { formatMoney } from './formatMoney';
+import { ANY_SIGN, canMean } from './signs';
 import { numberText, readNumber, type TypedNumber } from './typedNumber';
 
-// A list rather than "any letters", so that "1.2k" is never read as 1.20.
-const MONEY = [
-  '[a-z]{0,3}[$£¥฿\u20a0-\u20c0]',
-  'euros?|dollars?|pounds?|yen',
-  ...CURRENCIES.map(({ code }) => code),
-  '(?:kr|s?fr|rs|rp|руб)\\.?',
-  'rm|r|kd|tl|ft|lei|zł|kč|грн|円|元|원',
-].join('|');
-
 // "85,-" is a round price in much of Europe.
-const UNIT = new RegExp(`^(?:${MONEY})|(?:[.,][-–]+)? *(?:${MONEY})?$`, 'gi');
+const UNIT = new RegExp(`^(${ANY_SIGN})|(?:[.,][-–]+)? *(${ANY_SIGN})?$`, 'gi');
+
+const signsIn = (text: string): string[] =>
+  [...text.normalize('NFKC').trim().matchAll(UNIT)].flatMap(
+    ([, before, after]) => before ?? after ?? [],
+  );
 
 export function readPrice(text: string, currency: string): TypedNumber {
   const digits = digitsOf(currency);
@@ -21,9 +18,18 @@ export function readPrice(text: string, currency: string): TypedNumber {
     threeDigitsGroup: digits < 3,
     advice: 'Enter a price of 0 or more, such as 85.50.',
   });
-  return value === undefined ||
-    value === toMajorUnits(toMinorUnits(value, currency), currency)
-    ? { value, error }
+  if (value === undefined) {
+    return { error };
+  }
+  const foreign = signsIn(text).find(sign => !canMean(sign, currency));
+  if (foreign) {
+    return {
+      value,
+      error: `“${foreign}” is not ${currency}. Choose its currency, or enter the price in ${currency}.`,
+    };
+  }
+  return value === toMajorUnits(toMinorUnits(value, currency), currency)
+    ? { value }
     : {
         value,
         error: `Prices in ${currency} have ${digits || 'no'} decimals.`,

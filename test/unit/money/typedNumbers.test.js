@@ -18,25 +18,43 @@ test.each([
   ['1,234.56', 1234.56],
   ['1.234,56', 1234.56],
   ['1\u202f234,56 €', 1234.56],
-  ['CHF 1’234.50', 1234.5],
+  ['CHF 1’234.50', 1234.5, 'CHF'],
   ['€ 85,00', 85],
   ['85,- €', 85],
   ['12,000', 12000],
   ['12.000', 12000],
   ['1.200.000', 1200000],
-  ['Rs. 1,23,456', 123456],
-  ['Rs.500', 500],
-  ['R$ 85', 85],
+  ['Rs. 1,23,456', 123456, 'INR'],
+  ['Rs.500', 500, 'PKR'],
+  ['R$ 85', 85, 'BRL'],
+  ['US$85', 85, 'USD'],
+  ['Mex$ 85', 85, 'MXN'],
+  ['85 kr.', 85, 'DKK'],
+  ['85 eur', 85],
   ['85 euros', 85],
-  ['$.99', 0.99],
+  ['$.99', 0.99, 'AUD'],
   ['0,500', 0.5],
-  ['１２，０００円', 12000],
+  ['１２，０００円', 12000, 'JPY'],
   ['٨٥٫٥', 85.5],
   ['۸۵', 85],
   ['0', 0],
   ['  ', undefined],
-])('the price %j is %s', (text, value) => {
-  expect(readPrice(text, 'EUR')).toEqual({ value });
+])('the price %j is %s', (text, value, currency = 'EUR') => {
+  expect(readPrice(text, currency)).toEqual({ value });
+});
+
+test.each([
+  ['12,000 JPY', 'EUR', 'JPY'],
+  ['$85', 'EUR', '$'],
+  ['￥12000', 'EUR', '¥'],
+  ['€85 usd', 'EUR', 'usd'],
+  ['85 euros', 'USD', 'euros'],
+  ['HK$85', 'USD', 'HK$'],
+  ['R$ 85', 'USD', 'R$'],
+])('%j is not read as %s', (text, currency, sign) => {
+  expect(readPrice(text, currency).error).toMatch(
+    `“${sign}” is not ${currency}.`,
+  );
 });
 
 test.each([
