@@ -1,6 +1,7 @@
 import type { Journal } from '../journal/journal';
 import { bottlesOf } from '../journal/lookups';
 import { oncePer } from '../cache';
+import type { Bottle } from '../records/bottle';
 import { lastWorn } from '../wears/bottleChoice';
 import { isLow, levelOf, type Level } from './estimate';
 import { bottlesOnHand } from './figures';
@@ -20,6 +21,16 @@ const inUse = oncePer((level: Level): Stock => ({
   low: isLow(level),
 }));
 
+/** The bottle that stands for a perfume: the open one last worn, or else the next. */
+export function currentBottle(
+  journal: Journal,
+  perfumeId: string,
+): Bottle | undefined {
+  const onHand = bottlesOnHand(journal, perfumeId);
+  const open = onHand.filter(({ status }) => status === 'in_use');
+  return lastWorn(journal, open) ?? onHand[0];
+}
+
 /** Undefined for a perfume that never had a bottle. */
 export function stockOf(
   journal: Journal,
@@ -28,13 +39,9 @@ export function stockOf(
   if (bottlesOf(journal, perfumeId).length === 0) {
     return undefined;
   }
-  const onHand = bottlesOnHand(journal, perfumeId);
-  const current = lastWorn(
-    journal,
-    onHand.filter(({ status }) => status === 'in_use'),
-  );
-  if (current) {
-    return inUse(levelOf(journal, current));
+  const bottle = currentBottle(journal, perfumeId);
+  if (!bottle) {
+    return ALL_GONE;
   }
-  return onHand.length > 0 ? SEALED : ALL_GONE;
+  return bottle.status === 'in_use' ? inUse(levelOf(journal, bottle)) : SEALED;
 }

@@ -100,3 +100,18 @@ test('a month marks each entry on its day', () => {
     { bottle: { level: 0 } },
   ]);
 });
+
+test('a perfume’s image shows the open bottle that was last worn', () => {
+  const bottles = [60, 15].map(remainingPct =>
+    aBottle(cedar, { status: 'in_use', remainingPct }),
+  );
+  const wears = [
+    aWear(cedar, '2026-05-12T09:00:00+02:00', { bottleId: bottles[1].id }),
+  ];
+  const { perfume } = postersOf(
+    aJournal({ perfumes: [cedar], bottles: [empty, ...bottles], wears }),
+    cedar.id,
+  );
+
+  expect(JSON.stringify(perfume)).toContain('15%');
+});

@@ -1,5 +1,5 @@
 import { levelOf } from '../../bottles/estimate';
-import { bottlesOnHand } from '../../bottles/figures';
+import { currentBottle } from '../../bottles/stock';
 import { describeBottle, describeLevel } from '../../bottles/wording';
 import type { Journal } from '../../journal/journal';
 import { bottlesOf, wearsOf } from '../../journal/lookups';
@@ -22,8 +22,7 @@ export function perfumePoster(
 ): Poster {
   const bottles = bottlesOf(journal, perfume.id);
   const emptied = bottles.filter(({ status }) => status === 'empty').length;
-  const onHand = bottlesOnHand(journal, perfume.id);
-  const bottle = onHand.find(({ status }) => status === 'in_use') ?? onHand[0];
+  const bottle = currentBottle(journal, perfume.id);
   const level = bottle && levelOf(journal, bottle);
   const priced = bottle ?? bottles.at(-1);
 
