@@ -81,6 +81,7 @@ test('“would buy again” is a shopping list, which a new bottle ticks off', a
 
   await tap(page, 'Add a new bottle of Ambre Lent');
   await expect(field(page, 'Size (ml)')).toHaveValue('50');
+  await expect(control(page, /^Acquired on: (Today|19 May)/)).toBeVisible();
   await tap(page, 'Save');
   await expect(heading(page, 'Already restocked')).toBeVisible();
   await expect(heading(page, 'To buy')).toHaveCount(0);

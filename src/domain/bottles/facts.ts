@@ -4,8 +4,9 @@ import type { Bottle } from '../records/bottle';
 import type { Perfume } from '../records/perfume';
 import type { Day } from '../time/stamp';
 import { levelOf, runsOutOn, type Level } from './estimate';
-import { placeAmongItsKind, sealedBackups, wearsFrom } from './figures';
+import { sealedBackups, wearsFrom } from './figures';
 import { isOnHand } from './onHand';
+import { placeAmongItsKind } from './order';
 
 /** All that the journal knows of one bottle on one day. */
 export interface BottleFacts {

@@ -1,7 +1,7 @@
 import { oncePer } from '../cache';
 import type { Journal } from '../journal/journal';
 import { bottlesOf, findPerfume } from '../journal/lookups';
-import { kindOf, type Bottle } from '../records/bottle';
+import type { Bottle } from '../records/bottle';
 import { daysSpanned } from '../time/relative';
 import { yearOf, type Day } from '../time/stamp';
 import { isOnHand } from './onHand';
@@ -30,12 +30,6 @@ export function daysLasted({
     ? daysSpanned(openedOn, emptiedOn)
     : undefined;
 }
-
-/** 2 for a perfume's second bottle. Decants and samples are numbered apart. */
-export const placeAmongItsKind = (journal: Journal, bottle: Bottle): number =>
-  bottlesOf(journal, bottle.perfumeId)
-    .filter(other => kindOf(other) === kindOf(bottle))
-    .findIndex(({ id }) => id === bottle.id) + 1;
 
 /** Oldest first. */
 export function bottlesOnHand(journal: Journal, perfumeId: string): Bottle[] {

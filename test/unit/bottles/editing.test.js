@@ -1,3 +1,4 @@
+import { placeAmongItsKind } from '../../../src/domain/bottles/order';
 import { bottleValues } from '../../../src/domain/forms/bottleForm';
 import { BLANK_PAST_EMPTY } from '../../../src/domain/forms/pastEmptyForm';
 import { stampAt } from '../../../src/domain/time/stamp';
@@ -167,6 +168,22 @@ test.each([
     expect(user.wear('w').bottleId).toBe('new');
   },
 );
+
+test('bottles are numbered by the best-known start of their life', () => {
+  const lives = {
+    rebought: {},
+    opened: { status: 'in_use', openedOn: '2026-01-01' },
+    acquired: { acquiredOn: '2025-01-01' },
+    emptied: { status: 'empty', emptiedOn: '2024-01-01' },
+    forgotten: { status: 'empty' },
+  };
+  const ids = Object.keys(lives);
+  ids.forEach(id => user.savesBottle(id, { perfumeId, ...lives[id] }));
+
+  expect(
+    ids.map(id => placeAmongItsKind(user.state().journal, user.bottle(id))),
+  ).toEqual([5, 4, 3, 2, 1]);
+});
 
 describe('a past empty', () => {
   const adds = typed =>

@@ -11,7 +11,8 @@ import type { Bottle } from '../../../../domain/records/bottle';
 import type { Perfume } from '../../../../domain/records/perfume';
 import { describePurchase } from '../../../../domain/shelf/wording';
 import { spoken } from '../../../../domain/text/wording';
-import { newId } from '../../../../state/fresh';
+import { dayOf } from '../../../../domain/time/stamp';
+import { newId, now } from '../../../../state/fresh';
 import { useAppSelector } from '../../../../state/hooks';
 import { selectStock } from '../../../../state/selectors/bottles';
 import { space, TOUCH_TARGET } from '../../../../theme/spacing';
@@ -34,7 +35,7 @@ export const WantedCard = memo(({ perfume, bottle, selected }: Props) => {
     const { kind, sizeMl } = bottleValues(bottle);
     navigate('BottleEditor', {
       bottleId: newId(),
-      preset: { perfumeId, kind, sizeMl },
+      preset: { perfumeId, kind, sizeMl, acquiredOn: dayOf(now()) },
     });
   }
 
