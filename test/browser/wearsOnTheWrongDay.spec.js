@@ -82,6 +82,22 @@ test('21:15 backdated across a clock change is still 21:15, in a month with ever
   );
 });
 
+for (const offset of ['+02:00', '+01:00']) {
+  test(`in the hour that autumn repeats, 02:30${offset} keeps its offset`, async ({
+    page,
+  }) => {
+    const storage = await faultyStorage(page);
+    await openCalendar(page, { now: `2026-10-25T02:30:00${offset}` });
+    await tap(page, 'Add wear', 'Cedar Dusk', 'Save');
+    await storage.untilItHolds('wornAt');
+
+    const [wear] = JSON.parse(
+      (await storage.rows())['journal/wears/2026-10/000'],
+    );
+    expect(wear.wornAt).toContain(offset);
+  });
+}
+
 test('left open overnight, the calendar moves on, unless another day is open', async ({
   page,
 }) => {

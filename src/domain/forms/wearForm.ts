@@ -9,10 +9,9 @@ import {
   compareStamps,
   dayOf,
   instantOf,
-  stampAt,
   type Stamp,
 } from '../time/stamp';
-import { movedTo, suggestedTimeOfDay } from '../wears/wearTime';
+import { lastStampAt, movedTo, suggestedTimeOfDay } from '../wears/wearTime';
 import {
   checkRecord,
   editsIn,
@@ -70,7 +69,7 @@ function readWornAt(
   if (saved) {
     return untouched ? saved.wornAt : movedTo(saved.wornAt, day, time);
   }
-  const shown = stampAt(day, time);
+  const shown = lastStampAt(day, time, at);
   const isFresh = instantOf(at) - instantOf(shown) < STILL_NOW_MS;
   return untouched && isFresh && day === dayOf(at) ? at : shown;
 }

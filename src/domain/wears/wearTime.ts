@@ -1,8 +1,10 @@
 import type { TimeOfDay } from '../records/perfume';
 import {
   clockTimeOf,
+  compareStamps,
   dayOf,
   stampAt,
+  toStamp,
   type ClockTime,
   type Day,
   type Stamp,
@@ -27,4 +29,13 @@ export function movedTo(wornAt: Stamp, day: Day, time: ClockTime): Stamp {
     day === dayOf(wornAt) &&
     offset !== offsetOf(stampAt(day, clockTimeOf(wornAt)));
   return staysAbroad ? `${day}T${time}:00${offset}` : stampAt(day, time);
+}
+
+/** Autumn repeats an hour. A time in it means the later one, once that has come. */
+export function lastStampAt(day: Day, time: ClockTime, now: Stamp): Stamp {
+  const onPresentClock = `${day}T${time}:00${offsetOf(now)}`;
+  const hasBeenShown =
+    compareStamps(onPresentClock, now) <= 0 &&
+    toStamp(new Date(onPresentClock)) === onPresentClock;
+  return hasBeenShown ? onPresentClock : stampAt(day, time);
 }
