@@ -1,10 +1,12 @@
+import { oncePer } from '../cache';
+import { groupBy } from '../groupBy';
 import type { Buckets } from '../journal/buckets';
 import { perfumesById, wearsByPerfume } from '../journal/lookups';
 import type { Perfume } from '../records/perfume';
 import type { Wear } from '../records/wear';
 import { compareText, fold } from '../text/fold';
 import { instantOf } from '../time/stamp';
-import { leadersOf, sumCounts } from './counts';
+import { addTo, leadersOf, sumCounts, type Counts } from './counts';
 import type { Tally } from './wearTallies';
 
 export interface RankedPerfume {
@@ -14,6 +16,31 @@ export interface RankedPerfume {
 
 export const compareNames = (a: Perfume, b: Perfume): number =>
   compareText(fold(a.name), fold(b.name)) || compareText(a.id, b.id);
+
+const tiersOf = oncePer((counts: Counts) =>
+  [...groupBy([...counts.keys()], id => counts.get(id) ?? 0)].sort(
+    ([a], [b]) => b - a,
+  ),
+);
+
+/** Only a perfume that led the bulk, or has changed since, can be leading now. */
+function contendersIn(
+  [bulk = new Map(), ...since]: Tally,
+  limit: number,
+): Counts {
+  const changes = sumCounts(since);
+  const contenders = new Map<string, number>();
+  for (const [wears, ids] of tiersOf(bulk)) {
+    if (contenders.size >= limit) {
+      break;
+    }
+    ids.filter(id => !changes.has(id)).forEach(id => contenders.set(id, wears));
+  }
+  changes.forEach((change, id) =>
+    addTo(contenders, id, (bulk.get(id) ?? 0) + change),
+  );
+  return contenders;
+}
 
 /** Most worn first. A tie goes to the one worn last, and then by name. */
 export function ranking(
@@ -25,7 +52,7 @@ export function ranking(
   const byId = perfumesById(perfumes);
   const histories = wearsByPerfume(allWears);
 
-  return leadersOf(sumCounts(tally), limit)
+  return leadersOf(contendersIn(tally, limit), limit)
     .flatMap(([id, wears]) => {
       const perfume = byId.get(id);
       const latest = histories.get(id)?.at(-1);
