@@ -9,6 +9,8 @@ export const display: Display = {
   fontScale: createSignal(1, report => onPosed('fontScale', report)),
   keyboardHeight: createSignal(0, report => onPosed('keyboardHeight', report)),
   moveFocusInto,
+  // In a browser, the alert and status roles do this.
+  announce() {},
   applyTheme(theme) {
     document.documentElement.style.colorScheme =
       theme === 'system' ? 'light dark' : theme;

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { cachedIn } from '../domain/cache';
-import { typography, type TextVariant } from './typography';
+import { QUOTE_FONT, typography, type TextVariant } from './typography';
 
 export const FontScaleContext = createContext(1);
 
@@ -17,6 +17,9 @@ function scale(style: TextStyle, fontScale: number): TextStyle {
   return StyleSheet.create({
     text: {
       ...style,
+      // iOS picks a family's face by its style, and Android by its file's name alone.
+      ...(Platform.OS === 'ios' &&
+        style.fontFamily === QUOTE_FONT && { fontStyle: 'italic' as const }),
       fontSize: fontSize * factor,
       lineHeight: Math.round(lineHeight * factor),
     },

@@ -78,8 +78,9 @@ test('the editor suggests the user’s own words and common ones, and rates in h
   await tap(page, 'Add perfume');
   await field(page, 'Name').fill('Harbour Fog');
   await field(page, 'Brand').fill('oree');
+  await tap(page, 'Use Maison Orée');
   await field(page, 'Perfumer').fill('ly');
-  await tap(page, 'Use Maison Orée', 'Use Studio Lys', 'Use Wet slate');
+  await tap(page, 'Use Studio Lys', 'Use Wet slate');
   await field(page, 'Base notes').fill('labd');
   await tap(page, 'Use Labdanum', 'Use Woody', 'Winter', 'Eau de toilette');
   await tap(page, 'Rate 4 stars', 'Rate 3.5 stars', 'Save');

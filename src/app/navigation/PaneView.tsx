@@ -5,8 +5,8 @@ import Animated from 'react-native-reanimated';
 import { PaneContext } from '../../components/layout/contexts';
 import { CrashBoundary } from '../../components/layout/CrashBoundary';
 import { placedAt } from '../../components/layout/paneStyles';
-import { useFocusWhen } from '../../components/layout/useFocusWhen';
 import { useSlide } from '../../components/layout/useSlide';
+import { FocusScope } from '../../components/ui/FocusScope';
 import type { Pane } from '../../domain/layout/pane';
 import { space } from '../../theme/spacing';
 import { themedStyles } from '../../theme/useTheme';
@@ -35,15 +35,11 @@ export function PaneView({
   return (
     <Dormant when={covered} style={[placedAt(pane), styles.frame]}>
       <Animated.View style={[styles.fill, slide.style]}>
-        <View
-          ref={useFocusWhen(inFront)}
-          collapsable={false}
-          style={styles.fill}
-        >
+        <FocusScope inFront={inFront}>
           <PaneContext value={pane}>
             <CrashBoundary onBack={onBack}>{children}</CrashBoundary>
           </PaneContext>
-        </View>
+        </FocusScope>
       </Animated.View>
       {pane.y > 0 && <View style={styles.fold} />}
       {/* Android's own edge swipe arrives as Back. */}

@@ -5,6 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
+import { Keyboard } from 'react-native';
 import { palettes } from '../../theme/colors';
 import { useScheme } from '../../theme/useTheme';
 
@@ -23,6 +24,8 @@ export function NavigationProvider({ children }: PropsWithChildren) {
     <NavigationContainer
       theme={THEMES[useScheme()]}
       documentTitle={{ enabled: false }}
+      // A covered screen stays mounted, so its field would keep the keyboard.
+      onStateChange={Keyboard.dismiss}
     >
       {children}
     </NavigationContainer>

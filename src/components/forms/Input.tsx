@@ -4,6 +4,7 @@ import { space } from '../../theme/spacing';
 import { useColors, useScheme } from '../../theme/useTheme';
 import { useTypography } from '../../theme/useTypography';
 import { ScrollPlaceContext } from '../layout/scrollPlace';
+import { useFocusable } from '../ui/Hidden';
 import { useBoxStyles } from './useBoxStyles';
 
 export interface InputProps extends Omit<
@@ -31,11 +32,12 @@ export function Input({
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
 
+  // Again with each key, which can grow the field or add a row of chips above it.
   useEffect(() => {
     if (focused && input.current) {
       return place?.keepInView(input.current);
     }
-  }, [focused, place]);
+  }, [focused, place, props.value]);
 
   return (
     <TextInput
@@ -44,6 +46,7 @@ export function Input({
       aria-invalid={invalid}
       allowFontScaling={false}
       disableFullscreenUI
+      focusable={useFocusable()}
       autoComplete="off"
       keyboardAppearance={useScheme()}
       placeholderTextColor={colors.muted}

@@ -8,6 +8,8 @@ interface Span {
   bottom: number;
 }
 
+const ROOM_FOR_SUGGESTIONS = 64;
+
 /** Keeps what the user is looking at in view, in one `ScrollView`. */
 export class ScrollPlace {
   readonly scroller = createRef<ScrollView>();
@@ -15,7 +17,7 @@ export class ScrollPlace {
   /** Views that hold the place through a reflow, such as cards. */
   readonly landmarks = new Set<HostInstance>();
   offset = 0;
-  private height = 0;
+  private height = Infinity;
   private focused: HostInstance | null = null;
   private anchor?: Span & { offset: number };
   private revealing = false;
@@ -23,6 +25,7 @@ export class ScrollPlace {
   /** For the field being typed in, which matters more than any landmark. */
   keepInView(field: HostInstance) {
     this.focused = field;
+    this.reveal(field);
     return () => {
       this.focused = this.focused === field ? null : this.focused;
     };
@@ -65,8 +68,11 @@ export class ScrollPlace {
     Promise.resolve().then(() => (this.revealing = false));
 
     const { top, bottom } = await this.measure(view);
-    const least = bottom + space.md - this.height;
-    this.scrollTo(Math.min(top - space.md, Math.max(least, this.offset)));
+    const least = bottom + ROOM_FOR_SUGGESTIONS - this.height;
+    const offset = Math.min(top - space.md, Math.max(least, this.offset));
+    if (offset !== this.offset) {
+      this.scrollTo(offset);
+    }
   }
 
   private scrollTo(y: number) {

@@ -8,11 +8,11 @@ import {
   type ReactElement,
 } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CRASH_WORDS } from '../layout/CrashBoundary';
-import { useFocusWhen } from '../layout/useFocusWhen';
 import { Button } from '../ui/Button';
+import { FocusScope } from '../ui/FocusScope';
 import { Hidden } from '../ui/Hidden';
 import {
   OpenOverlayContext,
@@ -42,6 +42,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
       dismiss: createRef(),
       close: () => setEntries(all => all.filter(other => other !== entry)),
     };
+
     Keyboard.dismiss();
     setEntries(all => [...all, entry]);
     return entry.close;
@@ -90,11 +91,11 @@ function Layer({ entry, onTop }: { entry: Entry; onTop: boolean }) {
   );
   return (
     <Hidden when={!onTop} style={StyleSheet.absoluteFill}>
-      <View ref={useFocusWhen(onTop)} collapsable={false} style={styles.fill}>
+      <FocusScope inFront={onTop}>
         <OverlayContext value={entry}>
           <ErrorBoundary fallback={crashed}>{entry.content}</ErrorBoundary>
         </OverlayContext>
-      </View>
+      </FocusScope>
     </Hidden>
   );
 }

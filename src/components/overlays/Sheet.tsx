@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET } from '../../theme/spacing';
 import { useLayout } from '../layout/contexts';
 import { Scroll } from '../layout/Scroll';
+import { TitleRefContext } from '../ui/FocusScope';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Heading } from '../ui/Text';
@@ -68,7 +69,12 @@ export function Sheet({
 }
 
 export const SheetTitle: typeof Heading = props => (
-  <Heading id={useOverlay().titleId} variant="title" {...props} />
+  <Heading
+    ref={useContext(TitleRefContext)}
+    id={useOverlay().titleId}
+    variant="title"
+    {...props}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { confinedTo, narrowed } from '../../domain/layout/pane';
+import { motion } from '../../theme/motion';
 import { shadows } from '../../theme/shadows';
 import { radius, space, TOUCH_TARGET } from '../../theme/spacing';
 import { SchemeContext, themedStyles, useScheme } from '../../theme/useTheme';
-import { useReducedMotion } from 'react-native-reanimated';
-import { motion } from '../../theme/motion';
 import { useLayout } from '../layout/contexts';
 import { marginsOf } from '../layout/paneStyles';
+import { useKeyboardOverlap } from '../layout/useKeyboardOverlap';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -43,6 +44,7 @@ export function ToastHost() {
         position="bottom"
         bottomOffset={ABOVE_TAB_BAR}
         swipeable={false}
+        avoidKeyboard={false}
         animationConfig={{ type: 'timing', duration }}
       />
     </SchemeContext>
@@ -53,15 +55,12 @@ function ResultToast({ text, undo }: Message) {
   const styles = useStyles();
   const { window, sheets } = useLayout();
   const pane = confinedTo(window, sheets.pane);
-  useAnnouncement(text);
+  const marginBottom = useKeyboardOverlap(pane) || pane.padding.bottom;
+  useAnnouncement(undo ? `${text}. You can undo this.` : text);
 
   return (
     <View
-      style={[
-        styles.lane,
-        marginsOf(narrowed(pane, 440)),
-        { marginBottom: pane.padding.bottom },
-      ]}
+      style={[styles.lane, marginsOf(narrowed(pane, 440)), { marginBottom }]}
     >
       <View role="status" style={styles.toast}>
         <Text variant="detail" style={styles.text}>

@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { useFocusable } from './Hidden';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -21,6 +22,7 @@ export function Touchable({ style, selected, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      focusable={useFocusable()}
       // ARIA allows no `selected` on a button, and phones know no `current`.
       aria-current={selected}
       accessibilityState={{ selected }}

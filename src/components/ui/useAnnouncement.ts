@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../../services/useServices';
 
 /** Has the screen reader say a message when it appears. A role alone does not, on phones. */
 export function useAnnouncement(message: string | undefined): void {
+  const { display } = useServices();
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      display.announce(message);
     }
-  }, [message]);
+  }, [display, message]);
 }

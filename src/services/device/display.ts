@@ -17,8 +17,12 @@ export const display: Display = {
     ),
   ),
   keyboardHeight,
-  moveFocusInto: view =>
-    AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  moveFocusInto: (view, title) =>
+    AccessibilityInfo.sendAccessibilityEvent(title ?? view, 'focus'),
+  announce: message =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+      queue: true,
+    }),
   applyTheme: theme =>
     Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };
