@@ -32,7 +32,7 @@ test.describe('on a journey', () => {
     await openCalendar(page, { now: '2026-06-01T00:30:00+12:00' });
     await tap(page, 'Add wear', 'Cedar Dusk', 'Save', '1 June 2026, 1 entry');
     await storage.untilItHolds('"wornAt":"2026-06-01T00:3');
-    await expect.poll(() => storage.keysHolding('lastDrop')).toEqual([]);
+    await expect.poll(() => storage.keysHolding('initial')).toEqual([]);
 
     await flyTo('Asia/Kathmandu');
     await page.reload();

@@ -103,7 +103,7 @@ export const anyStep = fc.record({
     bottleId: anyBottle,
     day: anyDay,
     sprays: fc.constantFrom('', '2', '40'),
-    lastDrop: fc.boolean(),
+    lastDropOf: anyBottle,
   }),
 });
 

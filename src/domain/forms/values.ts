@@ -62,7 +62,8 @@ export interface WearValues {
   scene: string;
   sprays: string;
   note: string;
-  lastDrop: boolean;
+  /** The bottle that the tick was given for. It means nothing for another. */
+  lastDropOf?: string;
 }
 
 export type FormErrors<Values> = Partial<Record<keyof Values, string>>;

@@ -35,7 +35,6 @@ export const wearValues = (
   scene: wear.scene ?? '',
   sprays: numberText(wear.sprays),
   note: wear.note ?? '',
-  lastDrop: false,
 });
 
 /** After a first tap on Save, the wear is filed under the form's new perfume. */

@@ -20,9 +20,7 @@ export function WearSheet(props: WearSheetProps) {
   const pickOrAdd = usePickOrAddPerfume('lastWorn');
   const hasPerfumes = useAppSelector(state => selectPerfumeCount(state) > 0);
 
-  // A tick for one perfume's last drop must not empty another's bottle.
-  const choose = (perfumeId: string) =>
-    perfumeId !== perfume?.id && form.change({ perfumeId, lastDrop: false });
+  const choose = (perfumeId: string) => form.change({ perfumeId });
   const chooseOther = () => pickOrAdd(choose);
 
   if (!hasPerfumes) {

@@ -26,7 +26,7 @@ export const saveWear =
       at,
     });
     const lastDrop =
-      form.values.lastDrop &&
+      form.values.lastDropOf === wear?.bottleId &&
       wearSource(journal, form.values, saved, dayOf(at)).canBeLastDrop;
 
     if (wear && (wear !== saved || lastDrop)) {

@@ -27,7 +27,7 @@ const low = aBottle(fig, {
   ],
 });
 const backup = aBottle(fig);
-const lastDrop = { perfumeId: fig.id, lastDrop: true };
+const lastDrop = { perfumeId: fig.id, lastDropOf: low.id };
 const touched = { updatedAt: expect.stringContaining(TODAY) };
 
 let user;
@@ -101,6 +101,19 @@ test('a backdated last drop empties the bottle that day, until the wear is undon
   user.does(wearUndone(...onLogged.mock.lastCall));
   expect(user.bottle(low.id)).toEqual(low);
   expect(user.finishing()).toBeUndefined();
+});
+
+test('a tick for one bottle empties no other, when a new day changes the source', () => {
+  const decant = {
+    perfumeId: fig.id,
+    status: 'in_use',
+    acquiredOn: '2026-05-15',
+  };
+  user.savesBottle('decant', decant);
+  user.savesWear('w', { ...lastDrop, lastDropOf: 'decant', day: '2026-05-14' });
+
+  expect(user.wear('w').bottleId).toBe(low.id);
+  expect(user.all().bottles.map(({ status }) => status)).not.toContain('empty');
 });
 
 test('a late Undo overwrites no edit, and brings back no deleted bottle', () => {

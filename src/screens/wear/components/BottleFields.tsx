@@ -61,7 +61,7 @@ export function BottleFields({
         })),
     });
     if (bottleId && bottleId !== bottle?.id) {
-      change({ bottleId, lastDrop: false });
+      change({ bottleId });
     }
   };
 
@@ -78,8 +78,10 @@ export function BottleFields({
             label="This was the last drop"
             note={describeSource(facts)}
             picture={pictureOf(facts)}
-            checked={values.lastDrop}
-            onChange={lastDrop => change({ lastDrop })}
+            checked={values.lastDropOf === facts.bottle.id}
+            onChange={ticked =>
+              change({ lastDropOf: ticked ? facts.bottle.id : undefined })
+            }
           />
         ) : (
           <Row gap="md" style={styles.box}>
