@@ -1,10 +1,12 @@
+import { wearsFrom } from '../bottles/figures';
 import { isOnHand, wasOnHand } from '../bottles/onHand';
 import type { Journal } from '../journal/journal';
 import { bottlesOf, findPerfume } from '../journal/lookups';
 import type { Bottle } from '../records/bottle';
 import type { Wear } from '../records/wear';
-import { dayOf, type Day } from '../time/stamp';
+import { dayOf, instantOf, stampAt, type Day, type Stamp } from '../time/stamp';
 import { likeliestBottle } from '../wears/bottleChoice';
+import { movedTo } from '../wears/wearTime';
 import type { WearValues } from './values';
 
 export interface WearSource {
@@ -15,9 +17,26 @@ export interface WearSource {
   canBeLastDrop: boolean;
 }
 
+// A form shows no seconds, so what happened within its minute is not later.
+const MINUTE_MS = 60_000;
+
+function wasUsedAfter(
+  journal: Journal,
+  bottle: Bottle,
+  wornAt: Stamp,
+  saved: Wear | undefined,
+): boolean {
+  const others = wearsFrom(journal, bottle).filter(
+    ({ id }) => id !== saved?.id,
+  );
+  return [others.at(-1)?.wornAt, bottle.readings?.at(-1)?.at].some(
+    at => at && instantOf(at) - instantOf(wornAt) >= MINUTE_MS,
+  );
+}
+
 export function wearSource(
   journal: Journal,
-  { perfumeId = '', bottleId, day }: WearValues,
+  { perfumeId = '', bottleId, day, time }: WearValues,
   saved: Wear | undefined,
   today: Day,
 ): WearSource {
@@ -34,6 +53,7 @@ export function wearSource(
     (unmoved
       ? bottles.find(bottle => bottle.id === saved.bottleId)
       : likeliestBottle(journal, perfume, day, today));
+  const wornAt = saved ? movedTo(saved.wornAt, day, time) : stampAt(day, time);
 
   return {
     bottle: chosen,
@@ -42,6 +62,9 @@ export function wearSource(
         bottle === chosen ||
         (day < today ? had(bottle) !== 'no' : had(bottle) === 'yes'),
     ),
-    canBeLastDrop: chosen !== undefined && isOnHand(chosen, perfume),
+    canBeLastDrop:
+      chosen !== undefined &&
+      isOnHand(chosen, perfume) &&
+      !wasUsedAfter(journal, chosen, wornAt, saved),
   };
 }

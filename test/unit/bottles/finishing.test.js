@@ -116,6 +116,16 @@ test('a tick for one bottle empties no other, when a new day changes the source'
   expect(user.all().bottles.map(({ status }) => status)).not.toContain('empty');
 });
 
+test('only a wear with no later reading or wear can be the last drop', () => {
+  user.savesWear('beforeReading', { ...lastDrop, day: '2026-03-01' });
+  user.savesWear('now', { perfumeId: fig.id });
+  user.savesWear('beforeWear', { ...lastDrop, time: '08:00' });
+  expect(user.bottle(low.id).status).toBe('in_use');
+
+  user.savesWear('secondsLater', lastDrop);
+  expect(user.bottle(low.id).status).toBe('empty');
+});
+
 test('a late Undo overwrites no edit, and brings back no deleted bottle', () => {
   user.does(markEmpty(low.id));
   const undo = bottleRestored(user.finishing().change);
