@@ -73,6 +73,7 @@ test('a bottle is followed from its seal to its last drop, and its backup takes 
     await field(sheet, 'Final note').fill('Smelled like Cassis in June.');
     await tap(sheet, 'Yes', 'Open your sealed 50 ml bottle', 'Done');
     await expect(control(page, /^100% left, In use · 50 ml/)).toBeVisible();
+    expect(await control(page, 'Undo').count()).toBe(0);
   });
 
   await test.step('the next wear comes from the backup', async () => {

@@ -9,6 +9,7 @@ import { journalReplaced } from '../../src/state/slices/journalSlice';
 import { createStore } from '../../src/state/store';
 import { saveBottle } from '../../src/state/thunks/bottles';
 import { savePerfume } from '../../src/state/thunks/perfumes';
+import { applyUndo, undoable } from '../../src/state/thunks/undo';
 import { saveWear } from '../../src/state/thunks/wears';
 import { aJournal } from './records';
 
@@ -33,9 +34,15 @@ export function userOf({ dispatch, getState }) {
   const oneOf = collection => id =>
     all()[collection].find(record => record.id === id);
   const [perfume, bottle, wear] = ['perfumes', 'bottles', 'wears'].map(oneOf);
+  const undos = [];
   const does = action => {
     jest.advanceTimersByTime(1000);
-    return dispatch(action);
+    return dispatch(
+      undoable(
+        () => dispatch(action),
+        undo => undos.push(undo),
+      ),
+    );
   };
 
   return {
@@ -44,6 +51,9 @@ export function userOf({ dispatch, getState }) {
     bottle,
     wear,
     does,
+    /** Taps the Undo of the last change, or of an earlier one. */
+    undoes: (changesAgo = 1) =>
+      dispatch(applyUndo(undos.at(-changesAgo) ?? {})),
     state: getState,
     finishing: () => selectFinishing(getState()),
     savesPerfume: (id, typed) =>
@@ -53,9 +63,9 @@ export function userOf({ dispatch, getState }) {
       const initial = bottleValues(bottle(id) ?? blank);
       return does(saveBottle(id, filledIn(initial, typed)));
     },
-    savesWear(id, typed, onLogged) {
+    savesWear(id, typed) {
       const initial = wearValues(wear(id) ?? { wornAt: now() });
-      return does(saveWear(id, filledIn(initial, typed), onLogged));
+      return does(saveWear(id, filledIn(initial, typed)));
     },
   };
 }

@@ -4,12 +4,7 @@ import { wasOnHand } from '../../src/domain/bottles/onHand';
 import { BOTTLE_STATUSES } from '../../src/domain/records/bottle';
 import { shiftDay } from '../../src/domain/time/stamp';
 import { finishEdited } from '../../src/state/slices/finishingSlice';
-import {
-  bottleRestored,
-  wearDeleted,
-  wearRestored,
-  wearUndone,
-} from '../../src/state/slices/journalSlice';
+import { wearDeleted } from '../../src/state/slices/journalSlice';
 import {
   deleteBottle,
   partWith,
@@ -29,31 +24,26 @@ const ACTIONS = {
     const owner = user.bottle(bottleId)?.perfumeId ?? perfumeId;
     user.savesBottle(bottleId, { ...bottleFields, perfumeId: owner });
   },
-  saveWear(user, { wearId, perfumeId, wearFields }, undos) {
-    user.savesWear(wearId, { ...wearFields, perfumeId }, logged => {
-      undos.push(wearUndone(logged));
-      const bottle = user.bottle(logged.wear.bottleId);
+  saveWear(user, { wearId, perfumeId, wearFields }) {
+    const isNew = !user.wear(wearId);
+    user.savesWear(wearId, { ...wearFields, perfumeId });
+    const bottle = user.bottle(user.wear(wearId)?.bottleId);
+    if (isNew && bottle) {
       const day = wearFields.day ?? TODAY;
-      expect(
-        bottle && wasOnHand(bottle, user.perfume(perfumeId), day),
-      ).not.toBe('no');
-      expect(bottle?.status).not.toBe('unopened');
-    });
+      expect(wasOnHand(bottle, user.perfume(perfumeId), day)).not.toBe('no');
+      expect(bottle.status).not.toBe('unopened');
+    }
   },
   logAndUndo(user, { perfumeId, wearFields }) {
     const before = user.all();
-    user.savesWear('mistake', { ...wearFields, perfumeId }, logged =>
-      user.does(wearUndone(logged)),
-    );
+    const errors = user.savesWear('mistake', { ...wearFields, perfumeId });
+    if (!errors) {
+      user.undoes();
+    }
     expect(user.all()).toEqual(before);
   },
-  deleteWear(user, { wearId }, undos) {
-    const wear = user.wear(wearId);
-    if (wear) {
-      user.does(wearDeleted(wear));
-      undos.push(wearRestored(wear));
-    }
-  },
+  deleteWear: (user, { wearId }) =>
+    user.wear(wearId) && user.does(wearDeleted(user.wear(wearId))),
   answer(user, { day }) {
     user.does(finishEdited({ emptiedOn: day, openBackup: true }));
     user.does(saveFinish());
@@ -62,8 +52,7 @@ const ACTIONS = {
     const bottle = user.bottle(bottleId);
     return bottle && user.does(partWith(bottle, { how: 'sold', on: day }));
   },
-  undoLate: (user, { index }, undos) =>
-    undos.at(-index) && user.does(undos.at(-index)),
+  undoLate: (user, { index }) => user.undoes(index),
   updateLevel: (user, { bottleId, pct }) =>
     user.does(updateLevel(bottleId, pct)),
   removeReading: (user, { bottleId, index }) =>
@@ -107,10 +96,4 @@ export const anyStep = fc.record({
   }),
 });
 
-/** `undos` gathers every Undo that was offered, for later steps to tap late. */
-export function perform(user, step, undos) {
-  ACTIONS[step.action](user, step, undos);
-  if (user.finishing()) {
-    undos.push(bottleRestored(user.finishing().change));
-  }
-}
+export const perform = (user, step) => ACTIONS[step.action](user, step);

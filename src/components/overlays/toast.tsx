@@ -2,6 +2,14 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { confinedTo, narrowed } from '../../domain/layout/pane';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import type { AppThunk } from '../../state/store';
+import {
+  applyUndo,
+  selectCanUndo,
+  undoable,
+  type Undo,
+} from '../../state/thunks/undo';
 import { motion } from '../../theme/motion';
 import { shadows } from '../../theme/shadows';
 import { radius, space, TOUCH_TARGET } from '../../theme/spacing';
@@ -15,16 +23,22 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 
 interface Message {
   text: string;
-  undo?(): void;
+  undo?: Undo;
 }
 
 /** Reports a result. It shows under any open sheet, so close that first. */
-export const showToast = (text: string, undo?: () => void): void =>
+export const showToast = (text: string, undo?: Undo): void =>
   Toast.show({
     type: 'result',
     props: { text, undo },
     visibilityTime: undo ? 8000 : 4000,
   });
+
+/** Makes a change, and reports it with an Undo. */
+export const withUndoToast = <Result,>(
+  text: string,
+  change: AppThunk<Result>,
+) => undoable(change, undo => showToast(text, undo));
 
 // The library keeps a hidden toast mounted, where its Undo could still be reached.
 const config: ToastConfig = {
@@ -55,8 +69,15 @@ function ResultToast({ text, undo }: Message) {
   const styles = useStyles();
   const { window, sheets } = useLayout();
   const pane = confinedTo(window, sheets.pane);
+  const dispatch = useAppDispatch();
+  const isOutdated = useAppSelector(
+    state => undo && !selectCanUndo(state, undo),
+  );
   const marginBottom = useKeyboardOverlap(pane) || pane.padding.bottom;
   useAnnouncement(undo ? `${text}. You can undo this.` : text);
+  if (isOutdated) {
+    return null;
+  }
 
   return (
     <View
@@ -72,7 +93,7 @@ function ResultToast({ text, undo }: Message) {
             label="Undo"
             onPress={() => {
               Toast.hide();
-              undo();
+              dispatch(applyUndo(undo));
             }}
           />
         )}

@@ -5,8 +5,8 @@ import { clockTimeOf } from '../../domain/time/stamp';
 import { describeWear } from '../../domain/wears/wording';
 import { useServices } from '../../services/useServices';
 import { useAppDispatch } from '../../state/hooks';
-import { wearDeleted, wearRestored } from '../../state/slices/journalSlice';
-import { showToast } from '../overlays/toast';
+import { wearDeleted } from '../../state/slices/journalSlice';
+import { withUndoToast } from '../overlays/toast';
 import { useWearSheet } from '../overlays/useWearSheet';
 import type { EntryActions } from './EntryMenu';
 
@@ -19,10 +19,10 @@ export function useWearEntry(wear: Wear) {
 
   const actions: EntryActions = {
     onEdit: () => openWearSheet(wear),
-    onDelete() {
-      dispatch(wearDeleted(wear));
-      showToast('Wear deleted', () => dispatch(wearRestored(wear)));
-    },
+    onDelete: () =>
+      dispatch(
+        withUndoToast('Wear deleted', () => dispatch(wearDeleted(wear))),
+      ),
   };
   return { time, details: dotted(time, describeWear(wear)), actions };
 }

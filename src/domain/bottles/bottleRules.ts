@@ -3,19 +3,13 @@ import { findBottle } from '../journal/lookups';
 import type { Bottle } from '../records/bottle';
 import type { Perfume } from '../records/perfume';
 import { revise } from '../records/revise';
-import { compareStamps, dayOf, type Stamp } from '../time/stamp';
+import { dayOf, type Stamp } from '../time/stamp';
 import { sealedBackups, wearsFrom } from './figures';
 import { openedBy, reopened, withLevel, withoutReading } from './level';
 
 interface BottleEvent {
   bottleId: string;
   at: Stamp;
-}
-
-/** What Undo needs: a bottle on either side of one action. */
-export interface BottleChange {
-  before: Bottle;
-  after: Bottle;
 }
 
 interface BottleToSave {
@@ -47,9 +41,9 @@ export function changeBottle(
 
 export const recordLevel = (
   journal: Journal,
-  { bottleId, pct, at }: BottleEvent & { pct: number },
+  { bottleId, pct, at, seenAt }: BottleEvent & { pct: number; seenAt?: Stamp },
 ): Journal =>
-  changeBottle(journal, bottleId, bottle => withLevel(bottle, pct, at));
+  changeBottle(journal, bottleId, bottle => withLevel(bottle, pct, at, seenAt));
 
 export const dropReading = (
   journal: Journal,
@@ -82,29 +76,11 @@ export function recordFinish(
   }: { bottle: Bottle; openBackup: boolean; at: Stamp },
 ): Journal {
   const [backup] = openBackup ? sealedBackups(journal, bottle) : [];
-  return changeBottle(putBottle(journal, { bottle }), backup?.id, sealed =>
+  const answered = changeBottle(journal, bottle.id, () => bottle);
+  return changeBottle(answered, backup?.id, sealed =>
     openedBy(sealed, dayOf(at), at),
   );
 }
-
-/** Leaves a bottle that has changed since, and keeps it open for later wears. */
-export const restoreBottle = (
-  journal: Journal,
-  { before, after }: BottleChange,
-): Journal =>
-  changeBottle(journal, after.id, present =>
-    present === after
-      ? wearsFrom(journal, after).reduce(
-          (bottle, { wornAt, updatedAt }) =>
-            updatedAt &&
-            after.updatedAt &&
-            compareStamps(updatedAt, after.updatedAt) >= 0
-              ? openedBy(bottle, dayOf(wornAt), updatedAt)
-              : bottle,
-          before,
-        )
-      : present,
-  );
 
 export function removeBottle(
   journal: Journal,

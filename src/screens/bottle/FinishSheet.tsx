@@ -10,8 +10,8 @@ import {
   finishEdited,
   selectFinishing,
 } from '../../state/slices/finishingSlice';
-import { bottleRestored } from '../../state/slices/journalSlice';
 import { saveFinish } from '../../state/thunks/finishing';
+import { applyUndo } from '../../state/thunks/undo';
 import { FinishSummary } from './components/FinishSummary';
 import { VerdictFields } from './components/VerdictFields';
 
@@ -19,7 +19,7 @@ import { VerdictFields } from './components/VerdictFields';
 export function FinishSheet() {
   const dispatch = useAppDispatch();
   const finishing = useAppSelector(selectFinishing);
-  const facts = useBottleFacts(finishing?.change.after.id ?? '');
+  const facts = useBottleFacts(finishing?.bottle.id ?? '');
   if (!finishing || !facts) {
     return null;
   }
@@ -38,7 +38,7 @@ export function FinishSheet() {
             fill
             look="tonal"
             label="Undo"
-            onPress={() => dispatch(bottleRestored(finishing.change))}
+            onPress={() => dispatch(applyUndo(finishing.undo))}
           />
           <Button fill label="Done" onPress={done} />
         </Row>

@@ -11,7 +11,6 @@ import {
   journalReplaced,
   perfumeDeleted,
   wearDeleted,
-  wearUndone,
 } from './journalSlice';
 
 export interface DraftValues {
@@ -68,9 +67,6 @@ export const draftsSlice = createSlice({
       })
       .addCase(wearDeleted, (drafts, { payload }) => {
         delete drafts[keyOf({ kind: 'wear', id: payload.id })];
-      })
-      .addCase(wearUndone, (drafts, { payload }) => {
-        delete drafts[keyOf({ kind: 'wear', id: payload.wear.id })];
       }),
 });
 

@@ -1,18 +1,13 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { BottleChange } from '../../domain/bottles/bottleRules';
 import type { FinishValues, FormErrors } from '../../domain/forms/values';
-import {
-  bottleDeleted,
-  finishAnswered,
-  bottleRestored,
-  journalReplaced,
-  perfumeDeleted,
-  wearUndone,
-} from './journalSlice';
+import type { Bottle } from '../../domain/records/bottle';
+import type { Undo } from '../thunks/undo';
+import { changeUndone, finishAnswered } from './journalSlice';
 
 /** The bottle that was just emptied, and the answers given so far. */
 interface Finishing {
-  change: BottleChange;
+  bottle: Bottle;
+  undo: Undo;
   values: FinishValues;
   errors: FormErrors<FinishValues>;
   refusals: number;
@@ -24,10 +19,13 @@ export const finishingSlice = createSlice({
   name: 'finishing',
   initialState,
   reducers: {
-    bottleEmptied(_, { payload: change }: PayloadAction<BottleChange>) {
-      const { emptiedOn, buyAgain, finalNote = '' } = change.after;
+    bottleEmptied(
+      _,
+      { payload }: PayloadAction<Pick<Finishing, 'bottle' | 'undo'>>,
+    ) {
+      const { emptiedOn, buyAgain, finalNote = '' } = payload.bottle;
       const values = { emptiedOn, buyAgain, finalNote, openBackup: false };
-      return { open: { change, values, errors: {}, refusals: 0 } };
+      return { open: { ...payload, values, errors: {}, refusals: 0 } };
     },
     finishEdited({ open }, { payload }: PayloadAction<Partial<FinishValues>>) {
       if (open) {
@@ -43,23 +41,10 @@ export const finishingSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder
-      .addCase(wearUndone, (state, { payload }) =>
-        payload.bottle?.after.status === 'empty' &&
-        payload.bottle.after.id === state.open?.change.after.id
-          ? initialState
-          : state,
-      )
-      .addMatcher(
-        isAnyOf(
-          finishAnswered,
-          bottleRestored,
-          bottleDeleted,
-          perfumeDeleted,
-          journalReplaced,
-        ),
-        () => initialState,
-      ),
+    builder.addMatcher(
+      isAnyOf(finishAnswered, changeUndone),
+      () => initialState,
+    ),
   selectors: { selectFinishing: state => state.open },
 });
 

@@ -12,17 +12,11 @@ import {
   recordParting,
   removeBottle,
   reopen,
-  restoreBottle,
 } from '../../domain/bottles/bottleRules';
 import { emptyJournal, type Journal } from '../../domain/journal/journal';
 import { putPerfume, removePerfume } from '../../domain/perfumes/perfumeRules';
 import type { Settings } from '../../domain/records/settings';
-import {
-  putWear,
-  removeWear,
-  restoreWear,
-  takeBackWear,
-} from '../../domain/wears/wearRules';
+import { putWear, removeWear } from '../../domain/wears/wearRules';
 
 // Rules get the journal itself: Immer's draft is slow to scan and misses every cache.
 const by =
@@ -36,6 +30,7 @@ export const journalSlice = createSlice({
   reducers: {
     journalReplaced: (_, { payload }: PayloadAction<Journal>) => payload,
     backupMerged: (_, { payload }: PayloadAction<Journal>) => payload,
+    changeUndone: (_, { payload }: PayloadAction<Journal>) => payload,
     settingsChanged: by((journal, changes: Partial<Settings>) => ({
       ...journal,
       settings: { ...journal.settings, ...changes },
@@ -49,20 +44,18 @@ export const journalSlice = createSlice({
     levelUpdated: by(recordLevel),
     readingRemoved: by(dropReading),
     finishAnswered: by(recordFinish),
-    bottleRestored: by(restoreBottle),
     bottleReopened: by(reopen),
     partingChanged: by(recordParting),
 
     wearSaved: by(putWear),
-    wearUndone: by(takeBackWear),
     wearDeleted: by(removeWear),
-    wearRestored: by(restoreWear),
   },
 });
 
 export const {
   journalReplaced,
   backupMerged,
+  changeUndone,
   settingsChanged,
   perfumeSaved,
   perfumeDeleted,
@@ -71,11 +64,8 @@ export const {
   levelUpdated,
   readingRemoved,
   finishAnswered,
-  bottleRestored,
   bottleReopened,
   partingChanged,
   wearSaved,
-  wearUndone,
   wearDeleted,
-  wearRestored,
 } = journalSlice.actions;

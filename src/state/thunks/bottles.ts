@@ -10,7 +10,7 @@ import type {
 import { markedOwned } from '../../domain/perfumes/perfumeRules';
 import { offersToMarkOwned } from '../../domain/perfumes/warnings';
 import type { Bottle } from '../../domain/records/bottle';
-import { dayOf } from '../../domain/time/stamp';
+import { dayOf, type Stamp } from '../../domain/time/stamp';
 import { newId, now } from '../fresh';
 import { selectBottle, selectPerfume } from '../selectors/records';
 import {
@@ -65,10 +65,11 @@ export const savePastEmpty =
 export const deleteBottle = (bottleId: string) =>
   bottleDeleted({ bottleId, at: now() });
 
-export const updateLevel = (bottleId: string, pct: number) =>
-  watchingBottle(bottleId, levelUpdated({ bottleId, pct, at: now() }));
+export const updateLevel = (bottleId: string, pct: number, seenAt?: Stamp) =>
+  watchingBottle(bottleId, levelUpdated({ bottleId, pct, seenAt, at: now() }));
 
-export const markEmpty = (bottleId: string) => updateLevel(bottleId, 0);
+export const markEmpty = (bottleId: string, seenAt?: Stamp) =>
+  updateLevel(bottleId, 0, seenAt);
 
 export const removeReading = (bottleId: string, index: number) =>
   watchingBottle(bottleId, readingRemoved({ bottleId, index, at: now() }));

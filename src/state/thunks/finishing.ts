@@ -1,5 +1,4 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { BottleChange } from '../../domain/bottles/bottleRules';
 import { bottleValues, checkBottle } from '../../domain/forms/bottleForm';
 import { now } from '../fresh';
 import { selectBottle } from '../selectors/records';
@@ -10,37 +9,30 @@ import {
 } from '../slices/finishingSlice';
 import { finishAnswered } from '../slices/journalSlice';
 import type { AppThunk } from '../store';
+import { undoable, type Undo } from './undo';
 
-/**
- * Dispatches `action` and gives what it did to the bottle, for Undo. Every way
- * of emptying a bottle passes here, and so leads to the one sheet.
- */
+/** Every way of emptying a bottle passes here, and so leads to the one sheet. */
 export const watchingBottle =
-  (
-    bottleId: string | undefined,
-    action: UnknownAction,
-  ): AppThunk<BottleChange | undefined> =>
+  (bottleId: string, action: UnknownAction): AppThunk =>
   (dispatch, getState) => {
     const before = selectBottle(getState(), bottleId);
-    dispatch(action);
-    const after = selectBottle(getState(), bottleId);
-    if (!before || !after || before === after) {
-      return undefined;
-    }
-    if (before.status !== 'empty' && after.status === 'empty') {
-      dispatch(bottleEmptied({ before, after }));
-    }
-    return { before, after };
+    const openSheetIfEmptied = (undo: Undo) => {
+      const bottle = selectBottle(getState(), bottleId);
+      if (before && before.status !== 'empty' && bottle?.status === 'empty') {
+        dispatch(bottleEmptied({ bottle, undo }));
+      }
+    };
+    dispatch(undoable(() => dispatch(action), openSheetIfEmptied));
   };
 
 export const saveFinish = (): AppThunk => (dispatch, getState) => {
   const finishing = selectFinishing(getState());
-  const saved = selectBottle(getState(), finishing?.change.after.id);
+  const saved = selectBottle(getState(), finishing?.bottle.id);
   if (!finishing || !saved) {
     return;
   }
   const { openBackup, ...answers } = finishing.values;
-  const initial = bottleValues(finishing.change.after);
+  const initial = bottleValues(finishing.bottle);
   const at = now();
   const { record: bottle, errors } = checkBottle(
     { initial, values: { ...initial, ...answers } },

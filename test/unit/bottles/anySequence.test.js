@@ -43,9 +43,8 @@ test('the rules hold after any sequence of bottle and wear actions', () => {
   fc.assert(
     fc.property(fc.array(anyStep, { maxLength: 60, size: 'max' }), steps => {
       const user = aCollector({ perfumes: PERFUMES });
-      const undos = [];
       for (const step of steps) {
-        perform(user, step, undos);
+        perform(user, step);
 
         const { bottles, wears } = user.all();
         bottles.forEach(bottle =>

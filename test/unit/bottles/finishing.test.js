@@ -1,9 +1,5 @@
 import { finishEdited } from '../../../src/state/slices/finishingSlice';
 import {
-  bottleRestored,
-  wearUndone,
-} from '../../../src/state/slices/journalSlice';
-import {
   deleteBottle,
   markEmpty,
   partWith,
@@ -13,6 +9,7 @@ import {
   updateLevel,
 } from '../../../src/state/thunks/bottles';
 import { saveFinish } from '../../../src/state/thunks/finishing';
+import { applyUndo } from '../../../src/state/thunks/undo';
 import { aCollector, TODAY } from '../../support/collector';
 import { aBottle, aPerfume } from '../../support/records';
 
@@ -50,7 +47,7 @@ test.each([
     ...touched,
   });
 
-  user.does(bottleRestored(user.finishing().change));
+  user.does(applyUndo(user.finishing().undo));
   expect(user.bottle(low.id)).toEqual(low);
   expect(user.finishing()).toBeUndefined();
 });
@@ -94,11 +91,10 @@ test('a date out of order keeps the sheet open, with what was typed', () => {
 });
 
 test('a backdated last drop empties the bottle that day, until the wear is undone', () => {
-  const onLogged = jest.fn();
-  user.savesWear('w', { ...lastDrop, day: '2026-05-12' }, onLogged);
+  user.savesWear('w', { ...lastDrop, day: '2026-05-12' });
   expect(user.bottle(low.id).emptiedOn).toBe('2026-05-12');
 
-  user.does(wearUndone(...onLogged.mock.lastCall));
+  user.undoes();
   expect(user.bottle(low.id)).toEqual(low);
   expect(user.finishing()).toBeUndefined();
 });
@@ -126,9 +122,43 @@ test('only a wear with no later reading or wear can be the last drop', () => {
   expect(user.bottle(low.id).status).toBe('empty');
 });
 
+test('Undo in the sheet keeps the wear, and the bottle that it opened', () => {
+  user.savesWear('w', {
+    ...lastDrop,
+    bottleId: backup.id,
+    lastDropOf: backup.id,
+  });
+  user.does(applyUndo(user.finishing().undo));
+
+  expect(user.wear('w').bottleId).toBe(backup.id);
+  expect(user.bottle(backup.id).status).toBe('in_use');
+});
+
+test('Undo of a last drop is whole after skipped questions', () => {
+  const before = user.all();
+  user.savesWear('w', lastDrop);
+  user.does(saveFinish());
+  user.undoes();
+
+  expect(user.all()).toEqual(before);
+});
+
+test.each([{ buyAgain: 'yes' }, { openBackup: true }])(
+  'Undo of a last drop does nothing after the answer %j',
+  answers => {
+    user.savesWear('w', lastDrop);
+    user.does(finishEdited(answers));
+    user.does(saveFinish());
+    const answered = user.all();
+    user.undoes(2);
+
+    expect(user.all()).toEqual(answered);
+  },
+);
+
 test('a late Undo overwrites no edit, and brings back no deleted bottle', () => {
   user.does(markEmpty(low.id));
-  const undo = bottleRestored(user.finishing().change);
+  const undo = applyUndo(user.finishing().undo);
   user.savesBottle(low.id, { price: '85' });
   user.does(undo);
   expect(user.bottle(low.id)).toMatchObject({ status: 'empty', price: 85 });

@@ -104,9 +104,8 @@ test('after any actions, the running figures equal ones worked out afresh', () =
         ...contents,
         wears: dailyWears(worn, 5, '2026-02-01'),
       });
-      const undos = [];
       for (const step of steps) {
-        perform(user, step, undos);
+        perform(user, step);
         expectFreshFigures(user);
       }
     }),

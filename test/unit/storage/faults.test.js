@@ -85,7 +85,7 @@ test.each([1, 2])(
       const before = user.state().journal;
       storage.faults = turn.faults ?? {};
       storage.commits = [];
-      turn.steps.forEach(step => perform(user, step, undos));
+      turn.steps.forEach(step => perform(user, step));
       turn.wider?.(user, turn.steps[0], turn.n, backup);
       await jest.advanceTimersByTimeAsync(50);
 

@@ -52,13 +52,11 @@ test('a form opened on a calendar day logs on that day', () => {
 test('a double tap on Save logs once', () => {
   const initial = wearValues({ wornAt: now() });
   const form = { initial, values: { ...initial, perfumeId } };
-  const onLogged = jest.fn();
-  user.does(saveWear('w', form, onLogged));
+  user.does(saveWear('w', form));
   const { journal } = user.state();
-  user.does(saveWear('w', form, onLogged));
+  user.does(saveWear('w', form));
 
   expect(user.state().journal).toBe(journal);
-  expect(onLogged).toHaveBeenCalledTimes(1);
 });
 
 test('21:15 backdated across a clock change is still 21:15', () => {

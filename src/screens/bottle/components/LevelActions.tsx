@@ -1,4 +1,5 @@
 import { useOpenOverlay } from '../../../components/overlays/contexts';
+import { withUndoToast } from '../../../components/overlays/toast';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
@@ -12,7 +13,6 @@ import {
   reopenBottle,
   takeBack,
 } from '../../../state/thunks/bottles';
-import { useUndoable } from '../hooks/useUndoable';
 import { LevelSheet } from './LevelSheet';
 
 /** Where the slider starts when all we know is that something is left. */
@@ -21,14 +21,13 @@ const A_LITTLE = 10;
 export function LevelActions({ bottle, perfume, level, onHand }: BottleFacts) {
   const dispatch = useAppDispatch();
   const open = useOpenOverlay();
-  const undoable = useUndoable();
 
   const askLevel = (from: number) =>
     open(<LevelSheet bottle={bottle} perfume={perfume} from={from} />);
   const finish = () => dispatch(markEmpty(bottle.id));
   const reopen = () =>
     levelBeforeEmpty(bottle)
-      ? undoable(reopenBottle(bottle.id), 'Back in use')
+      ? dispatch(withUndoToast('Back in use', reopenBottle(bottle.id)))
       : askLevel(A_LITTLE);
 
   if (bottle.status === 'empty') {
@@ -42,7 +41,9 @@ export function LevelActions({ bottle, perfume, level, onHand }: BottleFacts) {
         look="tonal"
         icon="restore"
         label="Take back"
-        onPress={() => undoable(takeBack(bottle.id), 'Taken back')}
+        onPress={() =>
+          dispatch(withUndoToast('Taken back', takeBack(bottle.id)))
+        }
       />
     );
   }

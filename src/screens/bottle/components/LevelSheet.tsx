@@ -4,6 +4,7 @@ import { Segmented } from '../../../components/forms/Segmented';
 import { TextField } from '../../../components/forms/TextField';
 import { useOverlay } from '../../../components/overlays/contexts';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { withUndoToast } from '../../../components/overlays/toast';
 import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Stack';
 import {
@@ -15,7 +16,6 @@ import type { Names } from '../../../domain/records/names';
 import type { Perfume } from '../../../domain/records/perfume';
 import { useAppDispatch } from '../../../state/hooks';
 import { markEmpty, updateLevel } from '../../../state/thunks/bottles';
-import { useUndoable } from '../hooks/useUndoable';
 import { LevelSlider } from './LevelSlider';
 
 interface Props {
@@ -36,7 +36,6 @@ const UNIT_NAMES: Names<LevelUnitName> = { percent: '%', ml: 'ml' };
 
 export function LevelSheet({ bottle, perfume, from }: Props) {
   const dispatch = useAppDispatch();
-  const undoable = useUndoable();
   const { close } = useOverlay();
   const [unitName, setUnitName] = useState<LevelUnitName>('percent');
   const [entry, setEntry] = useState<Entry>({ pct: from });
@@ -55,7 +54,9 @@ export function LevelSheet({ bottle, perfume, from }: Props) {
     if (pct === 0) {
       dispatch(markEmpty(bottle.id));
     } else {
-      undoable(updateLevel(bottle.id, pct), `Level set to ${pct}%`);
+      dispatch(
+        withUndoToast(`Level set to ${pct}%`, updateLevel(bottle.id, pct)),
+      );
     }
   };
 

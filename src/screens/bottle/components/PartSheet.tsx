@@ -3,7 +3,7 @@ import { DateField } from '../../../components/forms/DateField';
 import { Segmented } from '../../../components/forms/Segmented';
 import { useOverlay } from '../../../components/overlays/contexts';
 import { Sheet } from '../../../components/overlays/Sheet';
-import { showToast } from '../../../components/overlays/toast';
+import { withUndoToast } from '../../../components/overlays/toast';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { describeKind } from '../../../domain/bottles/wording';
@@ -11,7 +11,7 @@ import type { Bottle, Parting } from '../../../domain/records/bottle';
 import { PARTING_NAMES } from '../../../domain/records/names';
 import type { Day } from '../../../domain/time/stamp';
 import { useAppDispatch } from '../../../state/hooks';
-import { partWith, takeBack } from '../../../state/thunks/bottles';
+import { partWith } from '../../../state/thunks/bottles';
 
 export function PartSheet({ bottle, today }: { bottle: Bottle; today: Day }) {
   const dispatch = useAppDispatch();
@@ -21,14 +21,14 @@ export function PartSheet({ bottle, today }: { bottle: Bottle; today: Day }) {
   const { on } = date;
 
   const save = () => {
-    const error = dispatch(partWith(bottle, { how, on }));
+    const report = `Marked as ${PARTING_NAMES[how].toLowerCase()}`;
+    const error = dispatch(
+      withUndoToast(report, partWith(bottle, { how, on })),
+    );
     if (error) {
       setDate({ on, error });
     } else {
       close();
-      showToast(`Marked as ${PARTING_NAMES[how].toLowerCase()}`, () =>
-        dispatch(takeBack(bottle.id)),
-      );
     }
   };
 

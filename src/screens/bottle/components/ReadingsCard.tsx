@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { withUndoToast } from '../../../components/overlays/toast';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -8,14 +9,14 @@ import { Text } from '../../../components/ui/Text';
 import type { BottleFacts } from '../../../domain/bottles/facts';
 import { formatDay } from '../../../domain/time/format';
 import { dayOf } from '../../../domain/time/stamp';
+import { useAppDispatch } from '../../../state/hooks';
 import { removeReading } from '../../../state/thunks/bottles';
 import { space } from '../../../theme/spacing';
-import { useUndoable } from '../hooks/useUndoable';
 
 const SHOWN_AT_FIRST = 5;
 
 export function ReadingsCard({ bottle: { id, readings = [] } }: BottleFacts) {
-  const undoable = useUndoable();
+  const dispatch = useAppDispatch();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   // The only reading of a past empty is the day it was typed in.
   if (readings.every(({ pct }) => pct === 0)) {
@@ -43,7 +44,9 @@ export function ReadingsCard({ bottle: { id, readings = [] } }: BottleFacts) {
                 label={`Remove the reading of ${pct}% on ${day}`}
                 icon="trash-can-outline"
                 onPress={() =>
-                  undoable(removeReading(id, index), 'Reading removed')
+                  dispatch(
+                    withUndoToast('Reading removed', removeReading(id, index)),
+                  )
                 }
               />
             )}

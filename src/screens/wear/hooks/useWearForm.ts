@@ -1,13 +1,11 @@
 import { useDraft } from '../../../components/forms/useDraft';
-import { showToast } from '../../../components/overlays/toast';
+import { withUndoToast } from '../../../components/overlays/toast';
 import type { WearSheetProps } from '../../../components/overlays/useWearSheet';
 import { wearValues } from '../../../domain/forms/wearForm';
 import { findWear } from '../../../domain/journal/lookups';
-import type { LoggedWear } from '../../../domain/wears/wearRules';
 import { now } from '../../../state/fresh';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectPerfume } from '../../../state/selectors/records';
-import { wearUndone } from '../../../state/slices/journalSlice';
 import { saveWear } from '../../../state/thunks/wears';
 import { useOnOpening } from './useOnOpening';
 
@@ -23,18 +21,9 @@ export function useWearForm({ id, perfumeId, day }: WearSheetProps) {
     selectPerfume(state, form.values.perfumeId),
   );
 
-  const offerUndo = (logged: LoggedWear) =>
-    showToast(`${perfume?.name ?? 'Wear'} logged`, () =>
-      dispatch(wearUndone(logged)),
-    );
-
-  const save = (): boolean => {
-    const done = form.submit(draft => dispatch(saveWear(id, draft, offerUndo)));
-    if (done && saved) {
-      showToast('Wear saved');
-    }
-    return done;
-  };
+  const report = saved ? 'Wear saved' : `${perfume?.name} logged`;
+  const save = () =>
+    form.submit(draft => dispatch(withUndoToast(report, saveWear(id, draft))));
 
   return { form, saved, perfume, save };
 }
