@@ -50,6 +50,17 @@ test('Replace says what will go, offers to export it first, and can be undone', 
   await expect(control(page, /^Fig & Salt/)).toBeVisible();
 });
 
+test('Undo of Replace goes once something else is saved', async ({ page }) => {
+  await openSettings(page, { journal });
+  await importBackup(page, format1);
+  await tap(page, 'Replace');
+  await expect(control(page, 'Undo')).toBeVisible();
+  await tap(page, 'Northern');
+
+  await expect(control(page, 'Northern')).toBeChecked();
+  expect(await control(page, 'Undo').count()).toBe(0);
+});
+
 test('Merge says what it will do, and does nothing the second time', async ({
   page,
 }) => {

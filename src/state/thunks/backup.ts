@@ -5,7 +5,7 @@ import {
 } from '../../domain/backup/format';
 import { readBackup } from '../../domain/backup/readBackup';
 import { writeBackup } from '../../domain/backup/writeBackup';
-import { contentsOf } from '../../domain/journal/journal';
+import { contentsOf, journalOf } from '../../domain/journal/journal';
 import { dayOf } from '../../domain/time/stamp';
 import type { Documents } from '../../services/files';
 import {
@@ -16,9 +16,21 @@ import {
 import { now } from '../fresh';
 import { salvageStorage } from '../persistence/salvageStorage';
 import { backupExported } from '../slices/backupSlice';
+import { journalReplaced } from '../slices/journalSlice';
 import type { AppThunk } from '../store';
+import { undoable, type Undo } from './undo';
 
-// Each resolves with nothing when the user cancels the system's dialog.
+export const replaceJournal = (
+  { contents }: Backup,
+  offer: (undo: Undo) => void,
+) =>
+  undoable(
+    dispatch => dispatch(journalReplaced(journalOf(contents))),
+    offer,
+    journalReplaced,
+  );
+
+// Each of these resolves with nothing when the user cancels the system's dialog.
 
 async function saveFile(documents: Documents, kind: string, backup: Backup) {
   const name = `lastdrop-${kind}-${dayOf(backup.exportedAt)}.json`;

@@ -13,12 +13,9 @@ import {
 } from '../../../domain/backup/counts';
 import type { Backup } from '../../../domain/backup/format';
 import { mergeBackup } from '../../../domain/backup/merge';
-import { journalOf } from '../../../domain/journal/journal';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import {
-  backupMerged,
-  journalReplaced,
-} from '../../../state/slices/journalSlice';
+import { backupMerged } from '../../../state/slices/journalSlice';
+import { replaceJournal } from '../../../state/thunks/backup';
 import { Explanation } from './Explanation';
 import { ExportFirst } from './ExportFirst';
 
@@ -33,9 +30,10 @@ export function ImportBackupSheet({ backup }: { backup: Backup }) {
   );
 
   function onReplace() {
-    dispatch(journalReplaced(journalOf(backup.contents)));
+    dispatch(
+      replaceJournal(backup, undo => showToast('Journal replaced', undo)),
+    );
     close();
-    showToast('Journal replaced', () => dispatch(journalReplaced(journal)));
   }
 
   function onMerge() {
