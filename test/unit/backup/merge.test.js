@@ -3,6 +3,7 @@ import { countJournal, hasAny } from '../../../src/domain/backup/counts';
 import { mergeBackup } from '../../../src/domain/backup/merge';
 import { COLLECTIONS } from '../../../src/domain/journal/collections';
 import { contentsOf } from '../../../src/domain/journal/journal';
+import { revise } from '../../../src/domain/records/revise';
 import { anyJournal } from '../../support/anyJournal';
 import { exportedAndImported } from '../../support/backups';
 import { aBottle, aJournal, aPerfume, aWear } from '../../support/records';
@@ -31,6 +32,23 @@ test.each([
   expect(wears.map(item => item.note)).toEqual([winner]);
   expect(changed.wears).toBe(winner === 'backup' ? 1 : 0);
 });
+
+test.each(['2026-06-01T09:00:00+02:00', '2027-01-01T00:00:00.750Z'])(
+  'an edit beats the version of %s that it replaced',
+  updatedAt => {
+    const old = { ...perfume, updatedAt };
+    const edited = revise(old, { memory: 'New' }, '2026-06-01T09:00:00+02:00');
+
+    for (const [ours, theirs] of [
+      [old, edited],
+      [edited, old],
+    ]) {
+      expect(
+        merge({ perfumes: [ours] }, { perfumes: [theirs] }).perfumes,
+      ).toEqual([edited]);
+    }
+  },
+);
 
 test('a wear that moved to another month is there once', () => {
   const moved = {
