@@ -1,5 +1,5 @@
 /* eslint-env jest */
-import { bottleValues } from '../../src/domain/forms/bottleForm';
+import { bottleValues, finishValues } from '../../src/domain/forms/bottleForm';
 import { perfumeValues } from '../../src/domain/forms/perfumeForm';
 import { wearValues } from '../../src/domain/forms/wearForm';
 import { contentsOf } from '../../src/domain/journal/journal';
@@ -8,6 +8,7 @@ import { selectFinishing } from '../../src/state/slices/finishingSlice';
 import { journalReplaced } from '../../src/state/slices/journalSlice';
 import { createStore } from '../../src/state/store';
 import { saveBottle } from '../../src/state/thunks/bottles';
+import { saveFinish } from '../../src/state/thunks/finishing';
 import { savePerfume } from '../../src/state/thunks/perfumes';
 import { applyUndo, undoable } from '../../src/state/thunks/undo';
 import { saveWear } from '../../src/state/thunks/wears';
@@ -56,6 +57,12 @@ export function userOf({ dispatch, getState }) {
       dispatch(applyUndo(undos.at(-changesAgo) ?? {})),
     state: getState,
     finishing: () => selectFinishing(getState()),
+    answers(typed) {
+      const emptied = selectFinishing(getState()).bottle;
+      return does(
+        saveFinish(emptied.id, filledIn(finishValues(emptied), typed)),
+      );
+    },
     savesPerfume: (id, typed) =>
       does(savePerfume(id, filledIn(perfumeValues(perfume(id)), typed))),
     savesBottle(id, typed) {

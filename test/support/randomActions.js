@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { wasOnHand } from '../../src/domain/bottles/onHand';
 import { BOTTLE_STATUSES } from '../../src/domain/records/bottle';
 import { shiftDay } from '../../src/domain/time/stamp';
-import { finishEdited } from '../../src/state/slices/finishingSlice';
 import { wearDeleted } from '../../src/state/slices/journalSlice';
 import {
   deleteBottle,
@@ -13,7 +12,6 @@ import {
   takeBack,
   updateLevel,
 } from '../../src/state/thunks/bottles';
-import { saveFinish } from '../../src/state/thunks/finishing';
 import { TODAY } from './collector';
 import { aPerfume } from './records';
 
@@ -44,10 +42,8 @@ const ACTIONS = {
   },
   deleteWear: (user, { wearId }) =>
     user.wear(wearId) && user.does(wearDeleted(user.wear(wearId))),
-  answer(user, { day }) {
-    user.does(finishEdited({ emptiedOn: day, openBackup: true }));
-    user.does(saveFinish());
-  },
+  answer: (user, { day }) =>
+    user.finishing() && user.answers({ emptiedOn: day, openBackup: true }),
   partWith(user, { bottleId, day }) {
     const bottle = user.bottle(bottleId);
     return bottle && user.does(partWith(bottle, { how: 'sold', on: day }));

@@ -7,12 +7,10 @@ import { selectFinishing } from '../../state/slices/finishingSlice';
 /** However a bottle is emptied, and from whichever screen, the same sheet follows. */
 export function useFinishSheet(): void {
   const open = useOpenOverlay();
-  const finishing = useAppSelector(
-    state => selectFinishing(state) !== undefined,
-  );
+  const finishing = useAppSelector(selectFinishing);
 
   useEffect(
-    () => (finishing ? open(<FinishSheet />) : undefined),
+    () => finishing && open(<FinishSheet {...finishing} />),
     [finishing, open],
   );
 }

@@ -16,12 +16,15 @@ import {
 } from '../../state/slices/draftsSlice';
 import { useDialogs } from '../overlays/useDialogs';
 
-export interface Form<Values> {
+export interface FormFields<Values> {
   values: Values;
   errors: FormErrors<Values>;
+  change(patch: Partial<Values>): void;
+}
+
+export interface Form<Values> extends FormFields<Values> {
   /** For the `Scroll` or `Sheet`, which then shows the first error. */
   refusals: number;
-  change(patch: Partial<Values>): void;
   /** `save` gives its errors, if any. True the one time that it succeeds. */
   submit(
     save: (form: FormState<Values>) => FormErrors<Values> | undefined,
@@ -31,7 +34,7 @@ export interface Form<Values> {
   discard(): Promise<boolean>;
 }
 
-export const DISCARD_QUESTION = {
+const DISCARD_QUESTION = {
   title: 'Discard changes?',
   message: 'What you entered here has not been saved.',
   cancel: 'Keep editing',
@@ -39,7 +42,7 @@ export const DISCARD_QUESTION = {
   danger: true,
 };
 
-/** A record's form. It enters the store with its first change, and so outlives the app. */
+/** Any form. It enters the store with its first change, and so outlives the app. */
 export function useDraft<Kind extends DraftKind>(
   kind: Kind,
   id: string,

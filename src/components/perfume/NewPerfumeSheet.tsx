@@ -4,11 +4,10 @@ import { OWNERSHIP_NAMES, valuesOf } from '../../domain/records/names';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { savePerfume } from '../../state/thunks/perfumes';
 import { ChoiceChips } from '../forms/ChoiceChips';
+import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';
 import { useDraft } from '../forms/useDraft';
 import { useOverlay } from '../overlays/contexts';
-import { Sheet } from '../overlays/Sheet';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 interface Props {
@@ -35,11 +34,11 @@ export function NewPerfumeSheet({ id, onAdded }: Props) {
   };
 
   return (
-    <Sheet
+    <FormSheet
       title="New perfume"
-      refusals={form.refusals}
-      onDismiss={async () => (await form.discard()) && close()}
-      footer={<Button label="Add to library" onPress={add} />}
+      form={form}
+      saveLabel="Add to library"
+      onSave={add}
     >
       {valuesOf(LINES).map(field => (
         <TextField
@@ -59,6 +58,6 @@ export function NewPerfumeSheet({ id, onAdded }: Props) {
         value={form.values.ownership}
         onChange={ownership => form.change({ ownership })}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

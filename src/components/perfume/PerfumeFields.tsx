@@ -1,9 +1,5 @@
 import { useState } from 'react';
-import type {
-  ChipField,
-  FormErrors,
-  PerfumeValues,
-} from '../../domain/forms/values';
+import type { ChipField, PerfumeValues } from '../../domain/forms/values';
 import {
   CONCENTRATION_NAMES,
   NOTE_LAYER_NAMES,
@@ -15,24 +11,19 @@ import { ChipInput } from '../forms/ChipInput';
 import { ChoiceChips, MultiChips } from '../forms/ChoiceChips';
 import { Suggestions } from '../forms/Suggestions';
 import { TextField } from '../forms/TextField';
+import type { FormFields } from '../forms/useDraft';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Column } from '../ui/Stack';
 
 // The facts of a perfume, as the editor and an import's preview both show them.
 
-export interface PerfumeFieldsProps {
-  values: PerfumeValues;
-  errors: FormErrors<PerfumeValues>;
-  change(patch: Partial<PerfumeValues>): void;
-}
-
 export function IdentityFields({
   values,
   errors,
   change,
   warning,
-}: PerfumeFieldsProps & { warning?: string }) {
+}: FormFields<PerfumeValues> & { warning?: string }) {
   const [typingIn, setTypingIn] = useState<string>();
 
   const line = (field: 'name' | 'brand' | 'perfumer', label: string) => (
@@ -77,7 +68,7 @@ export function IdentityFields({
 }
 
 const chipsOf = (
-  { values, errors, change }: PerfumeFieldsProps,
+  { values, errors, change }: FormFields<PerfumeValues>,
   field: ChipField,
   limit?: number,
 ) => ({
@@ -89,7 +80,7 @@ const chipsOf = (
     change({ [field]: chips, [`${field}Text`]: text }),
 });
 
-export function NoteFields(form: PerfumeFieldsProps) {
+export function NoteFields(form: FormFields<PerfumeValues>) {
   return (
     <Card title="Notes">
       {NOTE_LAYERS.map(layer => (
@@ -104,7 +95,7 @@ export function NoteFields(form: PerfumeFieldsProps) {
   );
 }
 
-export function TagFields(form: PerfumeFieldsProps) {
+export function TagFields(form: FormFields<PerfumeValues>) {
   const { values, change } = form;
   return (
     <Card title="Character">

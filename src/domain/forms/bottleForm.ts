@@ -25,6 +25,7 @@ import { readSize } from './typedAmounts';
 import {
   changedFields,
   type BottleValues,
+  type FinishValues,
   type FormErrors,
   type FormState,
 } from './values';
@@ -47,6 +48,17 @@ export const bottleValues = (
   buyAgain: bottle.buyAgain,
   finalNote: bottle.finalNote ?? '',
   markOwned: true,
+});
+
+export const finishValues = ({
+  emptiedOn,
+  buyAgain,
+  finalNote = '',
+}: Bottle): FinishValues => ({
+  emptiedOn,
+  buyAgain,
+  finalNote,
+  openBackup: false,
 });
 
 /** Fields that the editor hides for a status are not saved with it. */

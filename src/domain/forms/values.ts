@@ -1,7 +1,13 @@
-import type { BottleKind, BottleStatus, BuyAgain } from '../records/bottle';
+import type {
+  Bottle,
+  BottleKind,
+  BottleStatus,
+  BuyAgain,
+} from '../records/bottle';
 import type { Ownership, Perfume, TimeOfDay } from '../records/perfume';
 import { changesBetween } from '../records/revise';
 import type { ClockTime, Day } from '../time/stamp';
+import type { LevelUnitName } from './levelUnits';
 
 // What each form holds while it is open. Typed fields stay text until Save.
 
@@ -50,6 +56,15 @@ export interface FinishValues extends Pick<
 > {
   openBackup: boolean;
 }
+
+export interface LevelValues {
+  unit: LevelUnitName;
+  /** The last level that made sense. The drawing stays there while the user types. */
+  pct: number;
+  typed?: string;
+}
+
+export type PartingValues = NonNullable<Bottle['parted']>;
 
 export interface WearValues {
   perfumeId?: string;

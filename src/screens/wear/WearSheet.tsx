@@ -1,3 +1,4 @@
+import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
 import { useOverlay } from '../../components/overlays/contexts';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -38,11 +39,10 @@ export function WearSheet(props: WearSheetProps) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={saved ? 'Edit wear' : 'Log wear'}
-      footer={<Button label="Save" onPress={() => save() && close()} />}
-      refusals={form.refusals}
-      onDismiss={async () => (await form.discard()) && close()}
+      form={form}
+      onSave={() => save() && close()}
     >
       <PerfumeField
         {...form}
@@ -64,6 +64,6 @@ export function WearSheet(props: WearSheetProps) {
         onChange={note => form.change({ note })}
       />
       <BottleFields {...form} saved={saved} />
-    </Sheet>
+    </FormSheet>
   );
 }

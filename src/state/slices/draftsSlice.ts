@@ -1,11 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type {
   BottleValues,
+  FinishValues,
   FormErrors,
   FormState,
+  LevelValues,
+  PartingValues,
+  PastEmptyValues,
   PerfumeValues,
   WearValues,
 } from '../../domain/forms/values';
+import { finishSheetOpened } from './finishingSlice';
 import {
   bottleDeleted,
   journalReplaced,
@@ -17,6 +22,10 @@ export interface DraftValues {
   perfume: PerfumeValues;
   bottle: BottleValues;
   wear: WearValues;
+  pastEmpty: PastEmptyValues;
+  finish: FinishValues;
+  level: LevelValues;
+  parting: PartingValues;
 }
 
 export type DraftKind = keyof DraftValues;
@@ -41,7 +50,9 @@ const keyOf = ({ kind, id }: DraftRef): string => `${kind}:${id}`;
 const isAbout = (draft: Draft, perfumeId: string): boolean =>
   draft.kind === 'perfume'
     ? draft.id === perfumeId
-    : [draft.initial.perfumeId, draft.values.perfumeId].includes(perfumeId);
+    : [draft.initial, draft.values].some(
+        values => 'perfumeId' in values && values.perfumeId === perfumeId,
+      );
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -64,6 +75,12 @@ export const draftsSlice = createSlice({
       })
       .addCase(bottleDeleted, (drafts, { payload }) => {
         delete drafts[keyOf({ kind: 'bottle', id: payload.bottleId })];
+      })
+      .addCase(finishSheetOpened, (drafts, { payload: { bottle, undo } }) => {
+        // Answers left from an earlier emptying would bring its date along.
+        if (undo) {
+          delete drafts[keyOf({ kind: 'finish', id: bottle.id })];
+        }
       })
       .addCase(wearDeleted, (drafts, { payload }) => {
         delete drafts[keyOf({ kind: 'wear', id: payload.id })];

@@ -1,16 +1,13 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { FinishValues, FormErrors } from '../../domain/forms/values';
 import type { Bottle } from '../../domain/records/bottle';
 import type { Undo } from '../thunks/undo';
 import { changeUndone, finishAnswered } from './journalSlice';
 
-/** The bottle that was just emptied, and the answers given so far. */
-interface Finishing {
+/** The emptied bottle that the finishing sheet asks about. */
+export interface Finishing {
   bottle: Bottle;
-  undo: Undo;
-  values: FinishValues;
-  errors: FormErrors<FinishValues>;
-  refusals: number;
+  /** Absent when the answers are continued after a restart. */
+  undo?: Undo;
 }
 
 const initialState: { open?: Finishing } = {};
@@ -19,26 +16,9 @@ export const finishingSlice = createSlice({
   name: 'finishing',
   initialState,
   reducers: {
-    bottleEmptied(
-      _,
-      { payload }: PayloadAction<Pick<Finishing, 'bottle' | 'undo'>>,
-    ) {
-      const { emptiedOn, buyAgain, finalNote = '' } = payload.bottle;
-      const values = { emptiedOn, buyAgain, finalNote, openBackup: false };
-      return { open: { ...payload, values, errors: {}, refusals: 0 } };
-    },
-    finishEdited({ open }, { payload }: PayloadAction<Partial<FinishValues>>) {
-      if (open) {
-        Object.assign(open.values, payload);
-        open.errors = {};
-      }
-    },
-    finishRefused({ open }, { payload }: PayloadAction<Finishing['errors']>) {
-      if (open) {
-        open.errors = payload;
-        open.refusals += 1;
-      }
-    },
+    finishSheetOpened: (_, { payload }: PayloadAction<Finishing>) => ({
+      open: payload,
+    }),
   },
   extraReducers: builder =>
     builder.addMatcher(
@@ -48,6 +28,5 @@ export const finishingSlice = createSlice({
   selectors: { selectFinishing: state => state.open },
 });
 
-export const { bottleEmptied, finishEdited, finishRefused } =
-  finishingSlice.actions;
+export const { finishSheetOpened } = finishingSlice.actions;
 export const { selectFinishing } = finishingSlice.selectors;

@@ -1,6 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { BLANK_PAST_EMPTY } from '../../domain/forms/pastEmptyForm';
-import type { FormErrors, PastEmptyValues } from '../../domain/forms/values';
 import type { KindFilter } from '../../domain/shelf/shelves';
 import { journalReplaced } from './journalSlice';
 
@@ -11,22 +9,14 @@ interface EmptiesFilters {
   maybes: boolean;
 }
 
-interface PastEmptyForm {
-  values: PastEmptyValues;
-  errors: FormErrors<PastEmptyValues>;
-  refusals: number;
-}
-
 interface ShelfState {
   /** The year whose figures show. Until one is chosen it is the present one. */
   year?: number;
   filters: EmptiesFilters;
-  pastEmpty: PastEmptyForm;
 }
 
 const initialState: ShelfState = {
   filters: { kind: 'any', buyAgain: false, maybes: false },
-  pastEmpty: { values: BLANK_PAST_EMPTY, errors: {}, refusals: 0 },
 };
 
 export const shelfSlice = createSlice({
@@ -42,44 +32,16 @@ export const shelfSlice = createSlice({
     allEmptiesShown(shelf) {
       shelf.filters = initialState.filters;
     },
-    pastEmptyEdited(
-      { pastEmpty },
-      { payload }: PayloadAction<Partial<PastEmptyValues>>,
-    ) {
-      Object.assign(pastEmpty.values, payload);
-      let field: keyof PastEmptyValues;
-      for (field in payload) {
-        delete pastEmpty.errors[field];
-      }
-    },
-    pastEmptyRefused(
-      { pastEmpty },
-      { payload }: PayloadAction<PastEmptyForm['errors']>,
-    ) {
-      pastEmpty.errors = payload;
-      pastEmpty.refusals++;
-    },
-    pastEmptyStarted(shelf) {
-      shelf.pastEmpty = initialState.pastEmpty;
-    },
   },
   extraReducers: builder =>
     builder.addCase(journalReplaced, () => initialState),
   selectors: {
     selectChosenYear: shelf => shelf.year,
     selectEmptiesFilters: shelf => shelf.filters,
-    selectPastEmpty: shelf => shelf.pastEmpty,
   },
 });
 
-export const {
-  yearChosen,
-  emptiesFiltered,
-  allEmptiesShown,
-  pastEmptyEdited,
-  pastEmptyRefused,
-  pastEmptyStarted,
-} = shelfSlice.actions;
+export const { yearChosen, emptiesFiltered, allEmptiesShown } =
+  shelfSlice.actions;
 
-export const { selectChosenYear, selectEmptiesFilters, selectPastEmpty } =
-  shelfSlice.selectors;
+export const { selectChosenYear, selectEmptiesFilters } = shelfSlice.selectors;

@@ -5,6 +5,7 @@ import { checkPastEmpty } from '../../domain/forms/pastEmptyForm';
 import type {
   BottleValues,
   FormState,
+  PartingValues,
   PastEmptyValues,
 } from '../../domain/forms/values';
 import { markedOwned } from '../../domain/perfumes/perfumeRules';
@@ -21,7 +22,6 @@ import {
   partingChanged,
   readingRemoved,
 } from '../slices/journalSlice';
-import type { AppThunk } from '../store';
 import { watchingBottle } from './finishing';
 import type { SaveThunk } from './saveThunk';
 
@@ -77,16 +77,15 @@ export const removeReading = (bottleId: string, index: number) =>
 export const reopenBottle = (bottleId: string) =>
   watchingBottle(bottleId, bottleReopened({ bottleId, at: now() }));
 
-/** Gives what is wrong with the date, or nothing once it is saved. */
 export const partWith =
-  (bottle: Bottle, parted: Bottle['parted']): AppThunk<string | undefined> =>
+  (bottle: Bottle, parted: PartingValues): SaveThunk<PartingValues> =>
   dispatch => {
     const at = now();
     const error = dateError({ ...bottle, parted }, 'partedOn', dayOf(at));
-    if (!error) {
-      dispatch(partingChanged({ bottleId: bottle.id, parted, at }));
+    if (error) {
+      return { on: error };
     }
-    return error;
+    dispatch(partingChanged({ bottleId: bottle.id, parted, at }));
   };
 
 export const takeBack = (bottleId: string) =>

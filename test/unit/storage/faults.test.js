@@ -78,7 +78,6 @@ test.each([1, 2])(
     let backup = saved;
     let storage = await storageWith(saved);
     let user = userOf(await launch(storage));
-    let undos = [];
     let restartsWithUnsavedChanges = 0;
 
     for (const turn of fc.sample(anyTurn, { seed, numRuns: 1200 })) {
@@ -101,7 +100,6 @@ test.each([1, 2])(
         restartsWithUnsavedChanges += Number(journal !== saved);
         storage = memoryStorage(storage.dump());
         user = userOf(await restarted(storage, turn.restart));
-        undos = [];
         expect(user.state().journal).toEqual(saved);
 
         backup = exportedAndImported(journal);

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { BottleArt } from '../../../components/bottle/BottleArt';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { Segmented } from '../../../components/forms/Segmented';
 import { TextField } from '../../../components/forms/TextField';
+import { useDraft } from '../../../components/forms/useDraft';
 import { useOverlay } from '../../../components/overlays/contexts';
-import { Sheet } from '../../../components/overlays/Sheet';
 import { withUndoToast } from '../../../components/overlays/toast';
-import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Stack';
 import {
   levelUnits,
@@ -25,43 +24,34 @@ interface Props {
   from: number;
 }
 
-interface Entry {
-  /** The last level that made sense. The drawing stays there while the user types. */
-  pct: number;
-  text?: string;
-  error?: string;
-}
-
 const UNIT_NAMES: Names<LevelUnitName> = { percent: '%', ml: 'ml' };
 
 export function LevelSheet({ bottle, perfume, from }: Props) {
   const dispatch = useAppDispatch();
   const { close } = useOverlay();
-  const [unitName, setUnitName] = useState<LevelUnitName>('percent');
-  const [entry, setEntry] = useState<Entry>({ pct: from });
+  const form = useDraft('level', bottle.id, { unit: 'percent', pct: from });
+  const { values, errors, change } = form;
 
   const units = levelUnits(bottle.sizeMl);
-  const unit = units[unitName] ?? units.percent;
-  const { pct, text = unit.write(pct) } = entry;
+  const unit = units[values.unit] ?? units.percent;
+  const { pct, typed: text = unit.write(pct) } = values;
+  const { error } = unit.read(text);
 
-  const save = () => {
-    const { error } = unit.read(text);
+  const record = () => {
     if (error) {
-      setEntry({ pct, text, error });
-      return;
+      return { typed: error };
     }
     close();
-    if (pct === 0) {
-      dispatch(markEmpty(bottle.id));
-    } else {
-      dispatch(
-        withUndoToast(`Level set to ${pct}%`, updateLevel(bottle.id, pct)),
-      );
-    }
+    dispatch(
+      pct === 0
+        ? markEmpty(bottle.id)
+        : withUndoToast(`Level set to ${pct}%`, updateLevel(bottle.id, pct)),
+    );
   };
+  const save = () => form.submit(record);
 
   return (
-    <Sheet title="Update level" footer={<Button label="Save" onPress={save} />}>
+    <FormSheet title="Update level" form={form} onSave={save}>
       <Row gap="xl" align="flex-start">
         <BottleArt
           perfume={perfume}
@@ -71,14 +61,14 @@ export function LevelSheet({ bottle, perfume, from }: Props) {
         />
         <Column fill gap="sm">
           <TextField
-            label={`Remaining (${UNIT_NAMES[unitName]})`}
+            label={`Remaining (${UNIT_NAMES[values.unit]})`}
             inputMode="decimal"
             selectTextOnFocus
             value={text}
-            hint={unit.read(text).error ? undefined : unit.explain(pct)}
-            error={entry.error}
+            hint={error ? undefined : unit.explain(pct)}
+            error={errors.typed}
             onChange={typed =>
-              setEntry({ pct: unit.read(typed).value ?? pct, text: typed })
+              change({ pct: unit.read(typed).value ?? pct, typed })
             }
             onSubmitEditing={save}
           />
@@ -86,16 +76,16 @@ export function LevelSheet({ bottle, perfume, from }: Props) {
             <Segmented
               label="Unit"
               names={UNIT_NAMES}
-              value={unitName}
-              onChange={name => {
-                setUnitName(name);
-                setEntry({ pct });
-              }}
+              value={values.unit}
+              onChange={name => change({ unit: name, typed: undefined })}
             />
           )}
         </Column>
       </Row>
-      <LevelSlider value={pct} onChange={level => setEntry({ pct: level })} />
-    </Sheet>
+      <LevelSlider
+        value={pct}
+        onChange={level => change({ pct: level, typed: undefined })}
+      />
+    </FormSheet>
   );
 }

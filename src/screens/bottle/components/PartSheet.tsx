@@ -1,13 +1,12 @@
-import { useState } from 'react';
 import { DateField } from '../../../components/forms/DateField';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { Segmented } from '../../../components/forms/Segmented';
+import { useDraft } from '../../../components/forms/useDraft';
 import { useOverlay } from '../../../components/overlays/contexts';
-import { Sheet } from '../../../components/overlays/Sheet';
 import { withUndoToast } from '../../../components/overlays/toast';
-import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { describeKind } from '../../../domain/bottles/wording';
-import type { Bottle, Parting } from '../../../domain/records/bottle';
+import type { Bottle } from '../../../domain/records/bottle';
 import { PARTING_NAMES } from '../../../domain/records/names';
 import type { Day } from '../../../domain/time/stamp';
 import { useAppDispatch } from '../../../state/hooks';
@@ -16,26 +15,20 @@ import { partWith } from '../../../state/thunks/bottles';
 export function PartSheet({ bottle, today }: { bottle: Bottle; today: Day }) {
   const dispatch = useAppDispatch();
   const { close } = useOverlay();
-  const [how, setHow] = useState<Parting>('sold');
-  const [date, setDate] = useState<{ on?: Day; error?: string }>({ on: today });
-  const { on } = date;
+  const form = useDraft('parting', bottle.id, { how: 'sold', on: today });
+  const { values, errors, change } = form;
 
-  const save = () => {
-    const report = `Marked as ${PARTING_NAMES[how].toLowerCase()}`;
-    const error = dispatch(
-      withUndoToast(report, partWith(bottle, { how, on })),
-    );
-    if (error) {
-      setDate({ on, error });
-    } else {
-      close();
-    }
-  };
+  const report = `Marked as ${PARTING_NAMES[values.how].toLowerCase()}`;
+  const save = () =>
+    form.submit(draft =>
+      dispatch(withUndoToast(report, partWith(bottle, draft.values))),
+    ) && close();
 
   return (
-    <Sheet
+    <FormSheet
       title={`Part with this ${describeKind(bottle)}`}
-      footer={<Button label="Save" onPress={save} />}
+      form={form}
+      onSave={save}
     >
       <Text color="muted">
         It leaves your shelf and keeps its wears and what you paid. It is not
@@ -44,16 +37,16 @@ export function PartSheet({ bottle, today }: { bottle: Bottle; today: Day }) {
       <Segmented
         label="How it left"
         names={PARTING_NAMES}
-        value={how}
-        onChange={setHow}
+        value={values.how}
+        onChange={how => change({ how })}
       />
       <DateField
         label="Date"
-        value={on}
-        error={date.error}
-        onChange={day => setDate({ on: day })}
-        onClear={() => setDate({})}
+        value={values.on}
+        error={errors.on}
+        onChange={on => change({ on })}
+        onClear={() => change({ on: undefined })}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,14 +2,11 @@ import { DateField } from '../../../components/forms/DateField';
 import { Field } from '../../../components/forms/Field';
 import { Segmented } from '../../../components/forms/Segmented';
 import { TextField } from '../../../components/forms/TextField';
-import type { Form } from '../../../components/forms/useDraft';
+import type { FormFields } from '../../../components/forms/useDraft';
 import type { FinishValues } from '../../../domain/forms/values';
 import { BUY_AGAIN_NAMES } from '../../../domain/records/names';
 
-type Props = Pick<
-  Form<Omit<FinishValues, 'openBackup'>>,
-  'values' | 'errors' | 'change'
->;
+type Props = FormFields<Omit<FinishValues, 'openBackup'>>;
 
 /** What is asked of an emptied bottle. Every answer can be left out or taken back. */
 export function VerdictFields({ values, errors, change }: Props) {

@@ -1,13 +1,14 @@
+import type { FormFields } from '../../../components/forms/useDraft';
 import {
   IdentityFields,
   NoteFields,
   TagFields,
-  type PerfumeFieldsProps,
 } from '../../../components/perfume/PerfumeFields';
 import { Notice } from '../../../components/ui/Notice';
 import { Column } from '../../../components/ui/Stack';
 import { Heading, Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import type { PerfumeValues } from '../../../domain/forms/values';
 import { useAppDispatch } from '../../../state/hooks';
 import {
   previewEdited,
@@ -18,7 +19,7 @@ const TITLE = 'Check the details';
 
 export function PreviewFields({ values, warnings }: Preview) {
   const dispatch = useAppDispatch();
-  const form: PerfumeFieldsProps = {
+  const form: FormFields<PerfumeValues> = {
     values,
     errors: {},
     change: patch => dispatch(previewEdited(patch)),

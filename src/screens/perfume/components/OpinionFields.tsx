@@ -1,12 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { TextField } from '../../../components/forms/TextField';
-import type { PerfumeFieldsProps } from '../../../components/perfume/PerfumeFields';
+import type { FormFields } from '../../../components/forms/useDraft';
 import { Card } from '../../../components/ui/Card';
+import type { PerfumeValues } from '../../../domain/forms/values';
 import { OWNERSHIP_NAMES } from '../../../domain/records/names';
 import { RatingField } from './RatingField';
 
-export function OpinionFields({ values, errors, change }: PerfumeFieldsProps) {
+export function OpinionFields({
+  values,
+  errors,
+  change,
+}: FormFields<PerfumeValues>) {
   return (
     <Card title="You and this perfume">
       <ChoiceChips

@@ -2,12 +2,14 @@ import { View } from 'react-native';
 import { BottleArt } from '../../../components/bottle/BottleArt';
 import { useBottleFacts } from '../../../components/bottle/useBottleFacts';
 import { CheckRow } from '../../../components/forms/CheckRow';
+import type { FormFields } from '../../../components/forms/useDraft';
 import { useDialogs } from '../../../components/overlays/useDialogs';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { BottleFacts } from '../../../domain/bottles/facts';
+import type { WearValues } from '../../../domain/forms/values';
 import type { Wear } from '../../../domain/records/wear';
 import { describeOrigin, describeSource } from '../../../domain/wears/wording';
 import { useAppSelector, useAppStore } from '../../../state/hooks';
@@ -18,7 +20,6 @@ import {
 import { radius, space } from '../../../theme/spacing';
 import { themedStyles } from '../../../theme/useTheme';
 import { useFontScale } from '../../../theme/useTypography';
-import type { WearFields } from './wearFields';
 
 const PICTURE_HEIGHT = 42;
 const NARROWEST = 180;
@@ -37,7 +38,7 @@ export function BottleFields({
   values,
   change,
   saved,
-}: WearFields & { saved: Wear | undefined }) {
+}: FormFields<WearValues> & { saved: Wear | undefined }) {
   const styles = useStyles();
   const fontScale = useFontScale();
   const store = useAppStore();

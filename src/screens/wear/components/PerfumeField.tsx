@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { Field } from '../../../components/forms/Field';
+import type { FormFields } from '../../../components/forms/useDraft';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
+import type { WearValues } from '../../../domain/forms/values';
 import { notOwnedWarning } from '../../../domain/perfumes/warnings';
 import type { Perfume } from '../../../domain/records/perfume';
 import {
@@ -11,9 +13,8 @@ import {
 import { suggestedTimeOfDay } from '../../../domain/wears/wearTime';
 import { useOnOpening } from '../hooks/useOnOpening';
 import { PerfumeTile } from './PerfumeTile';
-import type { WearFields } from './wearFields';
 
-interface Props extends WearFields {
+interface Props extends FormFields<WearValues> {
   perfume: Perfume | undefined;
   onChoose(perfumeId: string): void;
   onOther(): void;

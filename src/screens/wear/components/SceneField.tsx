@@ -3,18 +3,23 @@ import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Field } from '../../../components/forms/Field';
 import { Input } from '../../../components/forms/Input';
 import { Suggestions } from '../../../components/forms/Suggestions';
+import type { FormFields } from '../../../components/forms/useDraft';
 import { usePane } from '../../../components/layout/contexts';
 import { IconButton } from '../../../components/ui/IconButton';
+import type { WearValues } from '../../../domain/forms/values';
 import { usualScenes } from '../../../domain/suggestions/habits';
 import { labelKey, uniqueLabels } from '../../../domain/text/labels';
 import { selectVocabulary } from '../../../state/selectors/suggestions';
 import { selectToday } from '../../../state/slices/todaySlice';
 import { useOnOpening } from '../hooks/useOnOpening';
-import type { WearFields } from './wearFields';
 
 const CHIP_WIDTH = 70;
 
-export function SceneField({ values: { scene }, errors, change }: WearFields) {
+export function SceneField({
+  values: { scene },
+  errors,
+  change,
+}: FormFields<WearValues>) {
   const [typing, setTyping] = useState(false);
   const known = useOnOpening(state =>
     uniqueLabels([

@@ -1,17 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { Field } from '../../../components/forms/Field';
 import { Input } from '../../../components/forms/Input';
+import type { FormFields } from '../../../components/forms/useDraft';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { usualSprays } from '../../../domain/bottles/sprays';
+import type { WearValues } from '../../../domain/forms/values';
 import { LIMITS } from '../../../domain/records/fields';
 import { useAppSelector } from '../../../state/hooks';
 import { selectWearsOf } from '../../../state/selectors/records';
-import type { WearFields } from './wearFields';
 
 /** Blank until the user says. The first tap on + gives their usual number. */
-export function SpraysField({ values, errors, change }: WearFields) {
+export function SpraysField({
+  values,
+  errors,
+  change,
+}: FormFields<WearValues>) {
   const wears = useAppSelector(state =>
     selectWearsOf(state, values.perfumeId ?? ''),
   );

@@ -1,10 +1,11 @@
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { DateField } from '../../../components/forms/DateField';
+import type { FormFields } from '../../../components/forms/useDraft';
+import type { WearValues } from '../../../domain/forms/values';
 import { TIME_OF_DAY_NAMES } from '../../../domain/records/names';
 import { suggestedTimeOfDay } from '../../../domain/wears/wearTime';
-import type { WearFields } from './wearFields';
 
-export function TimeFields({ values, errors, change }: WearFields) {
+export function TimeFields({ values, errors, change }: FormFields<WearValues>) {
   return (
     <>
       <DateField

@@ -1,6 +1,6 @@
 import { ChoiceChips } from '../../../../components/forms/ChoiceChips';
 import { TextField } from '../../../../components/forms/TextField';
-import type { Form } from '../../../../components/forms/useDraft';
+import type { FormFields } from '../../../../components/forms/useDraft';
 import { Chip, ChipRow } from '../../../../components/ui/Chip';
 import { Notice } from '../../../../components/ui/Notice';
 import { Column } from '../../../../components/ui/Stack';
@@ -12,17 +12,12 @@ import { dotted, spoken } from '../../../../domain/text/wording';
 import { useAppSelector } from '../../../../state/hooks';
 import { selectSortedPerfumes } from '../../../../state/selectors/library';
 
-export type PastEmptyFields = Pick<
-  Form<PastEmptyValues>,
-  'values' | 'errors' | 'change'
->;
-
 export function NewPerfumeFields({
   values,
   errors,
   change,
   placeholder,
-}: PastEmptyFields & { placeholder: string }) {
+}: FormFields<PastEmptyValues> & { placeholder: string }) {
   const isNamed = values.name.trim() !== '';
   const library = useAppSelector(state => selectSortedPerfumes(state, 'name'));
   const alike = isNamed ? namedLike(library, values.name) : [];

@@ -1,24 +1,36 @@
 import { DateField } from '../../../../components/forms/DateField';
+import { FormSheet } from '../../../../components/forms/FormSheet';
 import { SegmentedField } from '../../../../components/forms/SegmentedField';
 import { TextField } from '../../../../components/forms/TextField';
-import { Sheet } from '../../../../components/overlays/Sheet';
-import { Button } from '../../../../components/ui/Button';
+import { useDraft } from '../../../../components/forms/useDraft';
+import { useOverlay } from '../../../../components/overlays/contexts';
+import { showToast } from '../../../../components/overlays/toast';
+import { BLANK_PAST_EMPTY } from '../../../../domain/forms/pastEmptyForm';
 import { understoodSize } from '../../../../domain/forms/typedAmounts';
 import { BOTTLE_KIND_NAMES } from '../../../../domain/records/names';
+import { yearOf } from '../../../../domain/time/stamp';
+import { useAppDispatch } from '../../../../state/hooks';
+import { allEmptiesShown } from '../../../../state/slices/shelfSlice';
+import { savePastEmpty } from '../../../../state/thunks/bottles';
 import { PerfumeChoice } from './PerfumeChoice';
-import { usePastEmptyForm } from './usePastEmptyForm';
 
 export function PastEmptySheet({ bottleId }: { bottleId: string }) {
-  const { refusals, save, dismiss, ...form } = usePastEmptyForm(bottleId);
+  const dispatch = useAppDispatch();
+  const { close } = useOverlay();
+  const form = useDraft('pastEmpty', bottleId, BLANK_PAST_EMPTY);
   const { values, errors, change } = form;
 
+  const save = () => {
+    if (form.submit(draft => dispatch(savePastEmpty(bottleId, draft.values)))) {
+      close();
+      dispatch(allEmptiesShown());
+      const shelf = values.emptiedOn ? yearOf(values.emptiedOn) : 'undated';
+      showToast(`Added to the ${shelf} shelf`);
+    }
+  };
+
   return (
-    <Sheet
-      title="Add a past empty"
-      refusals={refusals}
-      onDismiss={dismiss}
-      footer={<Button label="Save" onPress={save} />}
-    >
+    <FormSheet title="Add a past empty" form={form} onSave={save}>
       <PerfumeChoice {...form} />
       <SegmentedField
         label="Kind"
@@ -47,6 +59,6 @@ export function PastEmptySheet({ bottleId }: { bottleId: string }) {
         onChange={emptiedOn => change({ emptiedOn })}
         onClear={() => change({ emptiedOn: undefined })}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

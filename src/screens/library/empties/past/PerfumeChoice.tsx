@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { Field } from '../../../../components/forms/Field';
 import { PickerButton } from '../../../../components/forms/PickerButton';
+import type { FormFields } from '../../../../components/forms/useDraft';
 import { useOpenOverlay } from '../../../../components/overlays/contexts';
 import { PerfumePicker } from '../../../../components/perfume/PerfumePicker';
 import { Swatch } from '../../../../components/perfume/Swatch';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Row } from '../../../../components/ui/Stack';
+import type { PastEmptyValues } from '../../../../domain/forms/values';
 import { dotted } from '../../../../domain/text/wording';
 import { useAppSelector } from '../../../../state/hooks';
 import {
@@ -13,10 +15,10 @@ import {
   selectPerfumeCount,
 } from '../../../../state/selectors/records';
 import { TOUCH_TARGET } from '../../../../theme/spacing';
-import { NewPerfumeFields, type PastEmptyFields } from './NewPerfumeFields';
+import { NewPerfumeFields } from './NewPerfumeFields';
 
 /** A perfume from the library, or a new one by name. */
-export function PerfumeChoice(form: PastEmptyFields) {
+export function PerfumeChoice(form: FormFields<PastEmptyValues>) {
   const { values, change } = form;
   const open = useOpenOverlay();
   const hasPerfumes = useAppSelector(selectPerfumeCount) > 0;
