@@ -8,7 +8,7 @@ import { NewPerfumeSheet } from './NewPerfumeSheet';
 import { PerfumePicker } from './PerfumePicker';
 
 /** Asks for a perfume, which need not be in the library yet. */
-export function usePickOrAddPerfume(sort: LibrarySort) {
+export function usePickOrAddPerfume(sort: LibrarySort, title?: string) {
   const store = useAppStore();
   const open = useOpenOverlay();
 
@@ -20,6 +20,7 @@ export function usePickOrAddPerfume(sort: LibrarySort) {
     }
     const closePicker = open(
       <PerfumePicker
+        title={title}
         sort={sort}
         onPick={perfume => onChosen(perfume.id)}
         footer={

@@ -28,3 +28,6 @@ export function readLevelInMl(text: string, sizeMl: number): TypedNumber {
   }
   return { value: value && Math.max(1, Math.round((value / sizeMl) * 100)) };
 }
+
+export const readSprays = (text: string): TypedNumber =>
+  readNumber(text, { advice: 'Enter a number of sprays, or leave it blank.' });

@@ -1,7 +1,7 @@
 import { FUTURE_DATE } from '../bottles/dates';
 import type { Journal } from '../journal/journal';
 import { findPerfume, findWear } from '../journal/lookups';
-import { numberText, readNumber } from '../money/typedNumber';
+import { numberText } from '../money/typedNumber';
 import { revise } from '../records/revise';
 import { wearSchema, type Wear } from '../records/wear';
 import {
@@ -20,6 +20,7 @@ import {
   type Checked,
   type Target,
 } from './check';
+import { readSprays } from './typedAmounts';
 import type { FormErrors, FormState, WearValues } from './values';
 import { wearSource } from './wearSource';
 
@@ -45,9 +46,6 @@ export const savedWear = (
 ): Wear | undefined =>
   findWear(journal, { id, perfumeId: initial.perfumeId ?? '' }) ??
   findWear(journal, { id, perfumeId: values.perfumeId ?? '' });
-
-const readSprays = (text: string) =>
-  readNumber(text, { advice: 'Enter a number of sprays, or leave it blank.' });
 
 const readFields = (values: WearValues) => ({
   perfumeId: values.perfumeId ?? '',

@@ -1,16 +1,13 @@
+import { KindAndSizeFields } from '../../../components/bottle/KindAndSizeFields';
 import { DateField } from '../../../components/forms/DateField';
-import { Field } from '../../../components/forms/Field';
-import { Segmented } from '../../../components/forms/Segmented';
+import { SegmentedField } from '../../../components/forms/SegmentedField';
 import { TextField } from '../../../components/forms/TextField';
 import type { Form } from '../../../components/forms/useDraft';
 import { Card } from '../../../components/ui/Card';
 import type { SettledLevel } from '../../../domain/forms/bottleLevel';
-import { readLevel, understoodSize } from '../../../domain/forms/typedAmounts';
+import { readLevel } from '../../../domain/forms/typedAmounts';
 import type { BottleValues } from '../../../domain/forms/values';
-import {
-  BOTTLE_KIND_NAMES,
-  BOTTLE_STATUS_NAMES,
-} from '../../../domain/records/names';
+import { BOTTLE_STATUS_NAMES } from '../../../domain/records/names';
 
 interface Props {
   form: Form<BottleValues>;
@@ -30,28 +27,14 @@ export function ContentsFields({ form, settled }: Props) {
   const { values, errors, change } = form;
   return (
     <Card title="Size and level">
-      <Segmented
-        label="Kind"
-        names={BOTTLE_KIND_NAMES}
-        value={values.kind}
-        onChange={kind => change({ kind })}
+      <KindAndSizeFields {...form} />
+      <SegmentedField
+        label="Status"
+        error={errors.status}
+        names={BOTTLE_STATUS_NAMES}
+        value={values.status}
+        onChange={status => change({ status })}
       />
-      <TextField
-        label="Size (ml)"
-        inputMode="decimal"
-        value={values.sizeMl}
-        hint={understoodSize(values.sizeMl)}
-        error={errors.sizeMl}
-        onChange={sizeMl => change({ sizeMl })}
-      />
-      <Field label="Status" error={errors.status}>
-        <Segmented
-          label="Status"
-          names={BOTTLE_STATUS_NAMES}
-          value={values.status}
-          onChange={status => change({ status })}
-        />
-      </Field>
       <TextField
         label="Remaining (%)"
         inputMode="numeric"

@@ -1,6 +1,5 @@
 import { DateField } from '../../../components/forms/DateField';
-import { Field } from '../../../components/forms/Field';
-import { Segmented } from '../../../components/forms/Segmented';
+import { SegmentedField } from '../../../components/forms/SegmentedField';
 import { TextField } from '../../../components/forms/TextField';
 import type { FormFields } from '../../../components/forms/useDraft';
 import type { FinishValues } from '../../../domain/forms/values';
@@ -19,18 +18,16 @@ export function VerdictFields({ values, errors, change }: Props) {
         onChange={emptiedOn => change({ emptiedOn })}
         onClear={() => change({ emptiedOn: undefined })}
       />
-      <Field label="Buy it again?">
-        <Segmented
-          label="Buy it again?"
-          names={BUY_AGAIN_NAMES}
-          value={values.buyAgain}
-          onChange={answer =>
-            change({
-              buyAgain: answer === values.buyAgain ? undefined : answer,
-            })
-          }
-        />
-      </Field>
+      <SegmentedField
+        label="Buy it again?"
+        names={BUY_AGAIN_NAMES}
+        value={values.buyAgain}
+        onChange={answer =>
+          change({
+            buyAgain: answer === values.buyAgain ? undefined : answer,
+          })
+        }
+      />
       <TextField
         multiline
         hideLabel

@@ -1,6 +1,5 @@
 import { CurrencyField } from '../../../components/forms/CurrencyField';
-import { Field } from '../../../components/forms/Field';
-import { Segmented } from '../../../components/forms/Segmented';
+import { SegmentedField } from '../../../components/forms/SegmentedField';
 import { Card } from '../../../components/ui/Card';
 import { HEMISPHERE_NAMES, THEME_NAMES } from '../../../domain/records/names';
 import type { Settings } from '../../../domain/records/settings';
@@ -16,22 +15,19 @@ export function PreferencesCard() {
 
   return (
     <Card title="Preferences">
-      <Field label="Theme">
-        <Segmented
-          label="Theme"
-          names={THEME_NAMES}
-          value={settings.theme}
-          onChange={theme => change({ theme })}
-        />
-      </Field>
-      <Field label="Hemisphere" hint="Decides which months make each season.">
-        <Segmented
-          label="Hemisphere"
-          names={HEMISPHERE_NAMES}
-          value={settings.hemisphere}
-          onChange={hemisphere => change({ hemisphere })}
-        />
-      </Field>
+      <SegmentedField
+        label="Theme"
+        names={THEME_NAMES}
+        value={settings.theme}
+        onChange={theme => change({ theme })}
+      />
+      <SegmentedField
+        label="Hemisphere"
+        hint="Decides which months make each season."
+        names={HEMISPHERE_NAMES}
+        value={settings.hemisphere}
+        onChange={hemisphere => change({ hemisphere })}
+      />
       <CurrencyField
         label="Default currency"
         hint="For new bottles. Prices are never converted."

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { usualSprays } from '../../../domain/bottles/sprays';
+import { readSprays } from '../../../domain/forms/typedAmounts';
 import type { WearValues } from '../../../domain/forms/values';
 import { LIMITS } from '../../../domain/records/fields';
 import { useAppSelector } from '../../../state/hooks';
@@ -20,7 +21,7 @@ export function SpraysField({
   const wears = useAppSelector(state =>
     selectWearsOf(state, values.perfumeId ?? ''),
   );
-  const count = Number(values.sprays) || 0;
+  const count = readSprays(values.sprays).value ?? 0;
   const stepTo = (next: number) =>
     change({
       sprays: next < 1 ? '' : String(Math.min(LIMITS.sprays, Math.round(next))),

@@ -1,13 +1,10 @@
+import { KindAndSizeFields } from '../../../../components/bottle/KindAndSizeFields';
 import { DateField } from '../../../../components/forms/DateField';
 import { FormSheet } from '../../../../components/forms/FormSheet';
-import { SegmentedField } from '../../../../components/forms/SegmentedField';
-import { TextField } from '../../../../components/forms/TextField';
 import { useDraft } from '../../../../components/forms/useDraft';
 import { useOverlay } from '../../../../components/overlays/contexts';
 import { showToast } from '../../../../components/overlays/toast';
 import { BLANK_PAST_EMPTY } from '../../../../domain/forms/pastEmptyForm';
-import { understoodSize } from '../../../../domain/forms/typedAmounts';
-import { BOTTLE_KIND_NAMES } from '../../../../domain/records/names';
 import { yearOf } from '../../../../domain/time/stamp';
 import { useAppDispatch } from '../../../../state/hooks';
 import { allEmptiesShown } from '../../../../state/slices/shelfSlice';
@@ -32,21 +29,7 @@ export function PastEmptySheet({ bottleId }: { bottleId: string }) {
   return (
     <FormSheet title="Add a past empty" form={form} onSave={save}>
       <PerfumeChoice {...form} />
-      <SegmentedField
-        label="Kind"
-        names={BOTTLE_KIND_NAMES}
-        value={values.kind}
-        onChange={kind => change({ kind })}
-      />
-      <TextField
-        label="Size (ml)"
-        placeholder="If you remember"
-        inputMode="decimal"
-        value={values.sizeMl}
-        hint={understoodSize(values.sizeMl)}
-        error={errors.sizeMl}
-        onChange={sizeMl => change({ sizeMl })}
-      />
+      <KindAndSizeFields {...form} sizePlaceholder="If you remember" />
       <DateField
         label="Emptied on"
         hint={
