@@ -1,4 +1,4 @@
-import type { Bottle, Reading } from '../records/bottle';
+import type { Bottle, BottleStatus, Reading } from '../records/bottle';
 import { revise } from '../records/revise';
 import {
   compareStamps,
@@ -34,15 +34,20 @@ const notBeforeItsDates = (
   day: Day,
 ) => [acquiredOn, openedOn, day].sort().at(-1);
 
-/** The one rule: the level is the last reading, and 0% and empty imply each other. */
+/** 0% and empty imply each other, and only a full bottle can stay sealed. */
+export function statusAt(pct: number, before: BottleStatus): BottleStatus {
+  if (pct === 0) {
+    return 'empty';
+  }
+  return pct === 100 && before === 'unopened' ? before : 'in_use';
+}
+
+/** The one rule: the level is the last reading, and the status follows it. */
 function withReadings(bottle: Bottle, readings: Reading[], at: Stamp): Bottle {
   const remainingPct = readings.at(-1)?.pct ?? bottle.remainingPct;
-  const staysSealed = bottle.status === 'unopened' && remainingPct === 100;
-  const state: Partial<Bottle> =
-    remainingPct === 0
-      ? { status: 'empty' }
-      : { status: staysSealed ? 'unopened' : 'in_use', emptiedOn: undefined };
-  return revise(bottle, { readings, remainingPct, ...state }, at);
+  const status = statusAt(remainingPct, bottle.status);
+  const emptiedOn = status === 'empty' ? bottle.emptiedOn : undefined;
+  return revise(bottle, { readings, remainingPct, status, emptiedOn }, at);
 }
 
 /** `seenAt` is earlier than `at` for the last drop of a backdated wear. */

@@ -32,3 +32,10 @@ export const placeAmongItsKind = (journal: Journal, bottle: Bottle): number =>
   oldestFirst(bottlesOf(journal, bottle.perfumeId))
     .filter(other => kindOf(other) === kindOf(bottle))
     .findIndex(({ id }) => id === bottle.id) + 1;
+
+const rankOf = ({ status, parted }: Bottle) =>
+  ({ in_use: 0, unopened: 1, empty: 2 })[parted ? 'empty' : status];
+
+/** In use, then sealed, then gone, and the newest of each first. */
+export const currentFirst = (bottles: readonly Bottle[]): Bottle[] =>
+  [...oldestFirst(bottles)].reverse().sort((a, b) => rankOf(a) - rankOf(b));

@@ -1,12 +1,11 @@
 import { kindOf, type Bottle } from '../records/bottle';
 import { counted, dotted } from '../text/wording';
 import { formatDay } from '../time/format';
-import { hasBottomedOut } from './estimate';
 import type { BottleFacts } from './facts';
 import { dayGone } from './onHand';
 import {
   describeBottle,
-  describeForecast,
+  describeEnd,
   describeLastReading,
   describeLevel,
   describeStanding,
@@ -15,8 +14,6 @@ import {
   formatMl,
 } from './wording';
 
-export const FINISHED_QUESTION = 'Finished, or still some left?';
-
 // In a list of bottles, only a decant or a sample needs its kind named.
 const sizeOf = (bottle: Bottle) =>
   kindOf(bottle) === 'bottle'
@@ -24,8 +21,8 @@ const sizeOf = (bottle: Bottle) =>
     : describeBottle(bottle);
 
 function whileOnHand(facts: BottleFacts) {
-  const { bottle, level, runsOutOn, today } = facts;
-  const forecast = runsOutOn ? describeForecast(runsOutOn, today) : '';
+  const { bottle, level } = facts;
+  const { question, forecast = '' } = describeEnd(facts);
   return [
     `${describeLevel(level)} left`,
     dotted(
@@ -33,7 +30,7 @@ function whileOnHand(facts: BottleFacts) {
       sizeOf(bottle),
       level.isEstimate && `you set ${describeLastReading(facts)}`,
     ),
-    hasBottomedOut(level) ? FINISHED_QUESTION : forecast,
+    question ?? forecast,
   ];
 }
 

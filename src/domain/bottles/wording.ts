@@ -9,7 +9,7 @@ import {
 import { counted, formatNumber } from '../text/wording';
 import { formatDay, formatMonth, monthName } from '../time/format';
 import { dayOf, yearOf, type Day } from '../time/stamp';
-import type { Level } from './estimate';
+import { hasBottomedOut, type Level } from './estimate';
 import type { BottleFacts } from './facts';
 import { costPerWear, daysLasted } from './figures';
 
@@ -44,8 +44,21 @@ export function describeSpan(days: number): string {
     : counted(Math.round(months / 6) / 2, 'year');
 }
 
-export const describeForecast = (day: Day, today: Day): string =>
+const describeForecast = (day: Day, today: Day): string =>
   `Runs out around ${yearOf(day) === yearOf(today) ? monthName(day) : formatMonth(day)}`;
+
+export const FINISHED_QUESTION = 'Finished, or still some left?';
+
+/** When an open bottle ends, as far as is known. */
+export const describeEnd = ({ level, runsOutOn, today }: BottleFacts) =>
+  hasBottomedOut(level)
+    ? { question: FINISHED_QUESTION }
+    : {
+        forecast: runsOutOn && describeForecast(runsOutOn, today),
+        wearsLeft: level.wearsLeft
+          ? `About ${counted(level.wearsLeft, 'wear')} left`
+          : undefined,
+      };
 
 /** "In use", or how it left: "Swapped". */
 export function describeStanding({
@@ -74,7 +87,7 @@ export function describeLastReading({
 export function formatCostPerWear({
   bottle,
   wears,
-}: BottleFacts): string | undefined {
+}: Pick<BottleFacts, 'bottle' | 'wears'>): string | undefined {
   const cost = costPerWear(bottle, wears);
   return cost === undefined ? undefined : formatMoney(cost, bottle.currency);
 }

@@ -2,6 +2,7 @@ import {
   levelBeforeEmpty,
   openedBy,
   reopened,
+  statusAt,
   withLevel,
 } from '../bottles/level';
 import type { Bottle, BottleStatus } from '../records/bottle';
@@ -38,11 +39,7 @@ export function settleLevel(
     return { status, pct: saved?.remainingPct ?? 100, error: typed.error };
   }
   if (levelChanged) {
-    const staysSealed = status === 'unopened' && pct === 100;
-    return {
-      status: pct === 0 ? 'empty' : staysSealed ? status : 'in_use',
-      pct,
-    };
+    return { status: statusAt(pct, status), pct };
   }
   if (statusChanged && pct === 0) {
     const before = saved && levelBeforeEmpty(saved);

@@ -1,6 +1,12 @@
 import { oncePer } from '../cache';
 import type { Journal } from '../journal/journal';
-import { NOTE_LAYERS, type Perfume } from '../records/perfume';
+import { SEASON_NAMES, TIME_OF_DAY_NAMES } from '../records/names';
+import {
+  NOTE_LAYERS,
+  SEASONS,
+  TIMES_OF_DAY,
+  type Perfume,
+} from '../records/perfume';
 import { tagKey, type Tag, type TagKind } from '../records/tag';
 import { uniqueLabels } from '../text/labels';
 
@@ -32,3 +38,16 @@ export function newTagsOf(
     ...newTags(journal, 'scene', perfume.scenes, newId),
   ];
 }
+
+/** All that a perfume is tagged with, as people read it. */
+export const tagLabelsOf = (perfume: Perfume): string[] =>
+  uniqueLabels([
+    ...perfume.scentTypes,
+    ...SEASONS.filter(season => perfume.seasons.includes(season)).map(
+      season => SEASON_NAMES[season],
+    ),
+    ...TIMES_OF_DAY.filter(time => perfume.timesOfDay.includes(time)).map(
+      time => TIME_OF_DAY_NAMES[time],
+    ),
+    ...perfume.scenes,
+  ]);

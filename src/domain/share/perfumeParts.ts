@@ -1,10 +1,6 @@
-import {
-  CONCENTRATION_NAMES,
-  SEASON_NAMES,
-  TIME_OF_DAY_NAMES,
-} from '../records/names';
+import { tagLabelsOf } from '../perfumes/tags';
+import { CONCENTRATION_NAMES } from '../records/names';
 import { NOTE_LAYERS, type Perfume } from '../records/perfume';
-import { uniqueLabels } from '../text/labels';
 import { dotted } from '../text/wording';
 import { excerptOf, swatchEmblem, type Block } from './poster';
 
@@ -38,12 +34,7 @@ export const notesBlock = (
 });
 
 export function tagsBlock(perfume: Perfume): Block | false {
-  const labels = uniqueLabels([
-    ...perfume.scentTypes,
-    ...perfume.seasons.map(season => SEASON_NAMES[season]),
-    ...perfume.timesOfDay.map(time => TIME_OF_DAY_NAMES[time]),
-    ...perfume.scenes,
-  ]);
+  const labels = tagLabelsOf(perfume);
   return (
     labels.length > 0 && {
       kind: 'chips',

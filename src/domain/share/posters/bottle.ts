@@ -1,38 +1,19 @@
-import { costPerWear, wearsFrom } from '../../bottles/figures';
-import { describeBottle, formatLasted } from '../../bottles/wording';
+import { wearsFrom } from '../../bottles/figures';
+import { lifeFigures, priceFigure } from '../../bottles/lifeFigures';
+import { describeBottle } from '../../bottles/wording';
 import type { Journal } from '../../journal/journal';
-import { formatMoney } from '../../money/formatMoney';
 import type { Bottle, BuyAgain } from '../../records/bottle';
 import type { Names } from '../../records/names';
 import type { Perfume } from '../../records/perfume';
-import { dotted, formatNumber } from '../../text/wording';
+import { dotted } from '../../text/wording';
 import { formatDay } from '../../time/format';
-import {
-  bottleEmblem,
-  excerptOf,
-  present,
-  type Figure,
-  type Poster,
-} from '../poster';
+import { bottleEmblem, excerptOf, present, type Poster } from '../poster';
 
 const VERDICTS: Names<BuyAgain> = {
   yes: 'Would buy again',
   maybe: 'Might buy again',
   no: 'Would not buy again',
 };
-
-export const wearsFigure = (wears: number): Figure | false =>
-  wears > 0 && {
-    value: formatNumber(wears),
-    label: wears === 1 ? 'wear' : 'wears',
-  };
-
-export const moneyFigure = (
-  { currency }: Bottle,
-  amount: number | undefined,
-  label: string,
-): Figure | false =>
-  amount !== undefined && { value: formatMoney(amount, currency), label };
 
 export function bottlePoster(
   journal: Journal,
@@ -42,12 +23,12 @@ export function bottlePoster(
 ): Poster {
   const { openedOn, emptiedOn, buyAgain } = bottle;
   const wears = wearsFrom(journal, bottle).length;
-  const lasted = formatLasted(bottle);
+  const { lasted, worn, cost } = lifeFigures(bottle, wears);
   const figures = present(
-    lasted !== undefined && { value: lasted, label: 'lasted' },
-    wearsFigure(wears),
-    showsPrices && moneyFigure(bottle, bottle.price, 'paid'),
-    showsPrices && moneyFigure(bottle, costPerWear(bottle, wears), 'a wear'),
+    lasted,
+    worn,
+    showsPrices && priceFigure(bottle),
+    showsPrices && cost,
   );
   const facts = present(
     openedOn && `Opened ${formatDay(openedOn)}`,

@@ -1,4 +1,5 @@
 import { levelOf } from '../../bottles/estimate';
+import { priceFigure, wearsFigure } from '../../bottles/lifeFigures';
 import { currentBottle } from '../../bottles/stock';
 import { describeBottle, describeLevel } from '../../bottles/wording';
 import type { Journal } from '../../journal/journal';
@@ -13,7 +14,6 @@ import {
   tagsBlock,
 } from '../perfumeParts';
 import { bottleEmblem, present, type Poster } from '../poster';
-import { moneyFigure, wearsFigure } from './bottle';
 
 export function perfumePoster(
   journal: Journal,
@@ -32,7 +32,7 @@ export function perfumePoster(
       value: describeLevel(level),
       label: `left in my ${describeBottle(bottle)}`,
     },
-    showsPrices && priced && moneyFigure(priced, priced.price, 'paid'),
+    showsPrices && priced && priceFigure(priced),
   );
 
   return {

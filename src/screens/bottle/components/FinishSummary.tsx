@@ -5,12 +5,8 @@ import { SheetTitle } from '../../../components/overlays/Sheet';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import type { BottleFacts } from '../../../domain/bottles/facts';
-import {
-  formatCostPerWear,
-  formatLasted,
-} from '../../../domain/bottles/wording';
+import { lifeFigures } from '../../../domain/bottles/lifeFigures';
 import { ordinal } from '../../../domain/text/ordinal';
-import { formatNumber } from '../../../domain/text/wording';
 import { yearOf, type Day } from '../../../domain/time/stamp';
 import { useAppSelector } from '../../../state/hooks';
 import { selectPlaceAmongEmpties } from '../../../state/selectors/bottles';
@@ -27,14 +23,8 @@ export function FinishSummary({ facts, emptiedOn }: Props) {
   const styles = useStyles();
   const { short } = usePane();
   const { bottle, perfume, wears, today } = facts;
-  const figures = [
-    { value: formatLasted({ ...bottle, emptiedOn }), label: 'lasted' },
-    {
-      value: wears > 0 && formatNumber(wears),
-      label: wears === 1 ? 'wear' : 'wears',
-    },
-    { value: formatCostPerWear(facts), label: 'a wear' },
-  ].filter(({ value }) => value);
+  const { lasted, worn, cost } = lifeFigures({ ...bottle, emptiedOn }, wears);
+  const figures = [lasted, worn, cost].filter(figure => figure !== undefined);
 
   return (
     <>

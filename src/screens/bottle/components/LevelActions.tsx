@@ -6,7 +6,7 @@ import { Row } from '../../../components/ui/Stack';
 import { hasBottomedOut } from '../../../domain/bottles/estimate';
 import type { BottleFacts } from '../../../domain/bottles/facts';
 import { levelBeforeEmpty } from '../../../domain/bottles/level';
-import { FINISHED_QUESTION } from '../../../domain/bottles/summaryLines';
+import { FINISHED_QUESTION } from '../../../domain/bottles/wording';
 import { useAppDispatch } from '../../../state/hooks';
 import {
   markEmpty,

@@ -4,11 +4,11 @@ import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Heading, Text } from '../../../components/ui/Text';
-import { hasBottomedOut, isLow } from '../../../domain/bottles/estimate';
+import { isLow } from '../../../domain/bottles/estimate';
 import type { BottleFacts } from '../../../domain/bottles/facts';
 import { dayGone } from '../../../domain/bottles/onHand';
 import {
-  describeForecast,
+  describeEnd,
   describeLastReading,
   describeLevel,
   describeStanding,
@@ -43,15 +43,13 @@ function basisOf(facts: BottleFacts): string {
 }
 
 function whileOnHand(facts: BottleFacts): Words {
-  const { level, runsOutOn, today } = facts;
-  const words = { headline: describeLevel(level), basis: basisOf(facts) };
-  return level.wearsLeft === undefined || hasBottomedOut(level)
-    ? words
-    : {
-        ...words,
-        figure: `About ${counted(level.wearsLeft, 'wear')} left`,
-        forecast: runsOutOn && describeForecast(runsOutOn, today),
-      };
+  const { wearsLeft, forecast } = describeEnd(facts);
+  return {
+    headline: describeLevel(facts.level),
+    basis: basisOf(facts),
+    figure: wearsLeft,
+    forecast,
+  };
 }
 
 function onceGone(facts: BottleFacts): Words {

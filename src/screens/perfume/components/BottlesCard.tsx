@@ -4,19 +4,13 @@ import { Card } from '../../../components/ui/Card';
 import { Divided } from '../../../components/ui/Divided';
 import { Row } from '../../../components/ui/Stack';
 import { Heading, Text } from '../../../components/ui/Text';
-import type { Bottle } from '../../../domain/records/bottle';
+import { currentFirst } from '../../../domain/bottles/order';
 import { useAppSelector } from '../../../state/hooks';
 import { selectBottlesOf } from '../../../state/selectors/records';
 import type { Perfume } from '../../../domain/records/perfume';
 
-const placeOf = ({ status, parted }: Bottle) =>
-  ({ in_use: 0, unopened: 1, empty: 2 })[parted ? 'empty' : status];
-
 export function BottlesCard({ perfume }: { perfume: Perfume }) {
   const bottles = useAppSelector(state => selectBottlesOf(state, perfume.id));
-  const currentFirst = [...bottles]
-    .reverse()
-    .sort((a, b) => placeOf(a) - placeOf(b));
 
   return (
     <Card>
@@ -30,7 +24,7 @@ export function BottlesCard({ perfume }: { perfume: Perfume }) {
         </Text>
       ) : (
         <Divided>
-          {currentFirst.map(({ id }) => (
+          {currentFirst(bottles).map(({ id }) => (
             <BottleRow key={id} bottleId={id} />
           ))}
         </Divided>

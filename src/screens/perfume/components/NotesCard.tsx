@@ -4,32 +4,14 @@ import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import {
-  NOTE_LAYER_NAMES,
-  SEASON_NAMES,
-  TIME_OF_DAY_NAMES,
-} from '../../../domain/records/names';
-import {
-  NOTE_LAYERS,
-  SEASONS,
-  TIMES_OF_DAY,
-  type Perfume,
-} from '../../../domain/records/perfume';
-import { uniqueLabels } from '../../../domain/text/labels';
+import { tagLabelsOf } from '../../../domain/perfumes/tags';
+import { NOTE_LAYER_NAMES } from '../../../domain/records/names';
+import { NOTE_LAYERS, type Perfume } from '../../../domain/records/perfume';
 import { PYRAMID_BOX, PYRAMID_TIERS } from '../../../theme/pyramidShape';
 import { swatchOf } from '../../../theme/swatches';
 
 export function NotesCard({ perfume }: { perfume: Perfume }) {
-  const tags = uniqueLabels([
-    ...perfume.scentTypes,
-    ...SEASONS.filter(season => perfume.seasons.includes(season)).map(
-      season => SEASON_NAMES[season],
-    ),
-    ...TIMES_OF_DAY.filter(time => perfume.timesOfDay.includes(time)).map(
-      time => TIME_OF_DAY_NAMES[time],
-    ),
-    ...perfume.scenes,
-  ]);
+  const tags = tagLabelsOf(perfume);
 
   return (
     <Card title="Notes">
