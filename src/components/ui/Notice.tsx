@@ -1,9 +1,8 @@
-import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../../theme/spacing';
 import { useColors } from '../../theme/useTheme';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -19,24 +18,25 @@ interface Props {
   message: string;
 }
 
-/** A message in the flow of a screen or sheet. Children are the ways on from it. */
-export function Notice({ tone, message, children }: PropsWithChildren<Props>) {
+/** A message in the flow of a screen or sheet. */
+export function Notice({ tone, message }: Props) {
   const backgroundColor = useColors()[`${tone}Tint`];
   useAnnouncement(tone === 'info' ? undefined : message);
   return (
-    <Column gap="sm" style={[styles.notice, { backgroundColor }]}>
-      <Row gap="sm" align="flex-start">
-        <Icon name={ICONS[tone]} size={19} color={tone} />
-        <Text
-          role={tone === 'danger' ? 'alert' : 'status'}
-          variant="detail"
-          color={tone}
-        >
-          {message}
-        </Text>
-      </Row>
-      {children}
-    </Column>
+    <Row
+      gap="sm"
+      align="flex-start"
+      style={[styles.notice, { backgroundColor }]}
+    >
+      <Icon name={ICONS[tone]} size={19} color={tone} />
+      <Text
+        role={tone === 'danger' ? 'alert' : 'status'}
+        variant="detail"
+        color={tone}
+      >
+        {message}
+      </Text>
+    </Row>
   );
 }
 

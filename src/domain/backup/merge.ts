@@ -66,7 +66,7 @@ function editTowards<Item extends Identified>(
 }
 
 // Nothing refers to a tag's id, so one that is taken can simply change.
-function newTags(local: readonly Tag[], incoming: readonly Tag[]): Tag[] {
+function tagsToAdd(local: readonly Tag[], incoming: readonly Tag[]): Tag[] {
   const taken = new Set(local.map(tag => tag.id));
   return distinctTags(incoming, local).map(tag => {
     let { id } = tag;
@@ -99,7 +99,7 @@ export function mergeBackup(journal: Journal, backup: JournalContents): Merge {
     perfumes: editTowards(perfumes, unionOf(perfumes, backup.perfumes)),
     bottles: editTowards(bottles, mergedBottles),
     wears: editTowards(wears, mergedWears),
-    tags: { put: newTags(allIn(journal.tags), backup.tags), remove: [] },
+    tags: { put: tagsToAdd(allIn(journal.tags), backup.tags), remove: [] },
   };
   return {
     journal: editJournal(journal, edit),

@@ -30,13 +30,13 @@ export const dayMoved = (
   movement === 'acquired' ? bottle.acquiredOn : dayGone(bottle);
 
 function byYear(movement: Movement, hasMoved: (bottle: Bottle) => boolean) {
-  const dayOf = (bottle: Bottle) => dayMoved(movement, bottle);
+  const movedOn = (bottle: Bottle) => dayMoved(movement, bottle);
   const yearMoved = (bottle: Bottle) => {
-    const day = dayOf(bottle);
+    const day = movedOn(bottle);
     return day ? yearOf(day) : UNDATED;
   };
   const newestFirst = (a: Bottle, b: Bottle) =>
-    compareText(dayOf(b) ?? '', dayOf(a) ?? '') ||
+    compareText(movedOn(b) ?? '', movedOn(a) ?? '') ||
     compareText(b.readings?.[0]?.at ?? '', a.readings?.[0]?.at ?? '') ||
     compareText(a.id, b.id);
 

@@ -13,7 +13,7 @@ export const DEVICE_SLICES = [
 
 export type DeviceState = Pick<RootState, (typeof DEVICE_SLICES)[number]>;
 
-const valuesOf = (state: DeviceState) => ({
+const rowValuesIn = (state: DeviceState) => ({
   'device/aiKeyPresent': state.assistant.aiKeyPresent,
   'device/aiProvider': state.assistant.provider,
   'device/backup': state.backup,
@@ -21,7 +21,7 @@ const valuesOf = (state: DeviceState) => ({
   'device/libraryDisplay': state.library.display,
 });
 
-type DeviceValues = ReturnType<typeof valuesOf>;
+type DeviceValues = ReturnType<typeof rowValuesIn>;
 
 const withValues = (state: DeviceState, values: DeviceValues): DeviceState => ({
   assistant: {
@@ -37,7 +37,7 @@ const withValues = (state: DeviceState, values: DeviceValues): DeviceState => ({
 export const DRAFTS_KEY: keyof DeviceValues = 'device/drafts';
 
 export const deviceKeysOf = (state: DeviceState): string[] =>
-  Object.keys(valuesOf(state));
+  Object.keys(rowValuesIn(state));
 
 const checksumOf = (value: unknown): number => hashOf(JSON.stringify(value));
 
@@ -45,9 +45,9 @@ export function encodeDeviceState(
   before: DeviceState,
   after: DeviceState,
 ): Rows {
-  const old: Record<string, unknown> = valuesOf(before);
+  const old: Record<string, unknown> = rowValuesIn(before);
   return new Map(
-    Object.entries(valuesOf(after))
+    Object.entries(rowValuesIn(after))
       .filter(([key, value]) => value !== old[key])
       .map(
         ([key, value]) =>
@@ -79,7 +79,7 @@ export function decodeDeviceState(
     .map(([key, text]) => [key, intactValueIn(text)])
     .filter(([, value]) => value !== undefined);
   return withValues(initial, {
-    ...valuesOf(initial),
+    ...rowValuesIn(initial),
     ...Object.fromEntries(intact),
   });
 }
