@@ -39,6 +39,8 @@ export function DateTimePicker({
           onChange(parse(target.value, pattern, value));
         }
       }}
+      // The date that it opens on could not be chosen otherwise.
+      onFocus={() => onChange(value)}
       onKeyDown={({ key }) => key === 'Enter' && onClose()}
       style={style}
     />

@@ -29,9 +29,13 @@ document.addEventListener(
 /** Back to where focus last was in a pane or sheet, or else to its start. */
 export function moveFocusInto(view: unknown): void {
   if (view instanceof HTMLElement) {
+    // A modal starts on its first button, where a stray Enter could discard something.
+    const isNew = !view.hasAttribute('tabindex');
+    const last = visited.find(
+      element =>
+        view.contains(element) && !(isNew && element.matches('button')),
+    );
     view.tabIndex = -1;
-    (visited.find(element => view.contains(element)) ?? view).focus({
-      preventScroll: true,
-    });
+    (last ?? view).focus({ preventScroll: true });
   }
 }
