@@ -47,7 +47,8 @@ test('a refused save shows each error under its field and keeps what was typed',
   await openApp(page);
   await tap(page, 'Add perfume');
   await field(page, 'Name').fill('   ');
-  await field(page, 'Top notes').fill('n'.repeat(41));
+  await field(page, 'Top notes').fill(`rose, ${'n'.repeat(41)},`);
+  await expect(field(page, 'Top notes')).toHaveValue(` ${'n'.repeat(41)}`);
   await field(page, 'Memory').fill('m'.repeat(2001));
   await tap(page, 'Save');
 

@@ -90,6 +90,17 @@ test('a list comes back from the grid with its rows as close as before, in the c
   await expect.poll(() => last.boundingBox()).toEqual(asRow);
 });
 
+test('a card shows the figure that the library is sorted by', async ({
+  page,
+}) => {
+  await openApp(page, { journal });
+  await expect(control(page, /3 stars, Yesterday$/)).toBeVisible();
+  await tap(page, 'Sort', 'Wear count');
+  await expect(control(page, /3 stars, 1 wear$/)).toBeVisible();
+  await tap(page, 'Sort', 'Acquired date');
+  await expect(control(page, /3 stars, No acquired date$/)).toBeVisible();
+});
+
 test('a large library mounts only the cards near the screen', async ({
   page,
 }) => {

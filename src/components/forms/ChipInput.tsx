@@ -1,5 +1,7 @@
+import { LIMITS, tooLong } from '../../domain/records/fields';
 import type { SuggestedField } from '../../domain/suggestions/vocabulary';
 import { splitLabels, uniqueLabels } from '../../domain/text/labels';
+import { fits } from '../../domain/text/length';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Field, type FieldProps } from './Field';
 import { Input } from './Input';
@@ -14,6 +16,8 @@ interface Props extends FieldProps {
   onChange(chips: string[], text: string): void;
 }
 
+const isShortEnough = (label: string) => fits(label.trim(), LIMITS.label);
+
 /** A list of short labels. A comma or Enter ends each one. */
 export function ChipInput({
   chips,
@@ -23,8 +27,17 @@ export function ChipInput({
   onChange,
   ...field
 }: Props) {
+  // One that is too long stays in the box, where it can be shortened.
   const add = (labels: string[], rest = '') =>
-    onChange(uniqueLabels([...chips, ...labels]), rest);
+    onChange(
+      uniqueLabels([...chips, ...labels.filter(isShortEnough)]),
+      [...labels.filter(label => !isShortEnough(label)), rest]
+        .filter(Boolean)
+        .join(', '),
+    );
+  const error = splitLabels(text).every(isShortEnough)
+    ? field.error
+    : tooLong(LIMITS.label);
 
   const type = (typed: string) => {
     const parts = splitLabels(typed);
@@ -32,7 +45,7 @@ export function ChipInput({
   };
 
   return (
-    <Field {...field}>
+    <Field {...field} error={error}>
       {chips.length > 0 && (
         <ChipRow>
           {chips.map(chip => (
@@ -54,7 +67,7 @@ export function ChipInput({
       )}
       <Input
         label={field.label}
-        invalid={Boolean(field.error)}
+        invalid={Boolean(error)}
         placeholder={placeholder}
         value={text}
         onChange={type}

@@ -13,11 +13,11 @@ export const LIMITS = {
   price: 1_000_000_000,
 } as const;
 
+export const tooLong = (limit: number): string =>
+  `Use ${formatNumber(limit)} characters or fewer.`;
+
 const within = (field: z.ZodString, limit: number) =>
-  field.refine(
-    value => fits(value, limit),
-    `Use ${formatNumber(limit)} characters or fewer.`,
-  );
+  field.refine(value => fits(value, limit), tooLong(limit));
 
 export const id = z.string().min(1, 'The id is blank.');
 

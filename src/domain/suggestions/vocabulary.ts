@@ -29,12 +29,7 @@ const source = (
   common,
 });
 
-const notes = (layer: NoteLayer) =>
-  source(
-    layer,
-    'note',
-    [COMMON_NOTES[layer], ...Object.values(COMMON_NOTES)].flat(),
-  );
+const notes = (layer: NoteLayer) => source(layer, 'note', COMMON_NOTES[layer]);
 
 const SOURCES: Record<SuggestedField, Source> = {
   brand: source('brand'),
@@ -53,7 +48,7 @@ export const labelsInUse = (
 ): string[] =>
   topLabels(SOURCES[field].count(perfumes)).map(({ label }) => label);
 
-/** All that a field can suggest: the user's own words, then ours. */
+/** All that a field can suggest: what is usual in it first, then the rest of its kind. */
 export function vocabularyOf(
   inUse: readonly string[],
   tags: Buckets<Tag>,
@@ -63,5 +58,10 @@ export function vocabularyOf(
   const tagged = allIn(tags)
     .filter(tag => tag.kind === kind)
     .map(tag => tag.label);
-  return uniqueLabels([...inUse, ...tagged.sort(), ...common]);
+  // A tagged note may belong to any layer, so this layer's common ones come before it.
+  const rest =
+    kind === 'note'
+      ? [common, tagged.sort(), ...Object.values(COMMON_NOTES)]
+      : [tagged.sort(), common];
+  return uniqueLabels(inUse.concat(...rest));
 }

@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { cardFact } from '../../domain/library/cardFact';
 import { filterPerfumes } from '../../domain/library/filters';
 import { searchPerfumes } from '../../domain/library/search';
 import { sortedPerfumes, type LibrarySort } from '../../domain/library/sorting';
@@ -7,10 +8,14 @@ import {
   selectSearch,
   selectSort,
 } from '../slices/librarySlice';
+import { selectToday } from '../slices/todaySlice';
 import type { RootState } from '../store';
 
 export const selectSortedPerfumes = (state: RootState, sort: LibrarySort) =>
   sortedPerfumes(state.journal, sort);
+
+export const selectCardFact = (state: RootState, perfumeId: string) =>
+  cardFact(state.journal, perfumeId, selectSort(state), selectToday(state));
 
 const selectFilteredPerfumes = createSelector(
   [

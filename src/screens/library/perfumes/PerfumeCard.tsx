@@ -10,12 +10,9 @@ import { Text } from '../../../components/ui/Text';
 import { OWNERSHIP_NAMES } from '../../../domain/records/names';
 import type { Perfume } from '../../../domain/records/perfume';
 import { counted, dotted, spoken } from '../../../domain/text/wording';
-import { howLongAgo } from '../../../domain/time/relative';
-import { dayOf } from '../../../domain/time/stamp';
 import { useAppSelector } from '../../../state/hooks';
 import { selectStock } from '../../../state/selectors/bottles';
-import { selectWearsOf } from '../../../state/selectors/records';
-import { selectToday } from '../../../state/slices/todaySlice';
+import { selectCardFact } from '../../../state/selectors/library';
 import { space } from '../../../theme/spacing';
 
 export type CardShape = 'row' | 'narrowRow' | 'tile';
@@ -30,11 +27,7 @@ export const PerfumeCard = memo(({ perfume, shape, selected }: Props) => {
   const { id, name, brand, rating, ownership } = perfume;
   const { navigate } = useAppNavigation();
   const stock = useAppSelector(state => selectStock(state, id));
-  const lastWear = useAppSelector(state => selectWearsOf(state, id).at(-1));
-  const today = useAppSelector(selectToday);
-  const worn = lastWear
-    ? howLongAgo(dayOf(lastWear.wornAt), today)
-    : 'Never worn';
+  const fact = useAppSelector(state => selectCardFact(state, id));
 
   const standing = (
     <>
@@ -54,7 +47,7 @@ export const PerfumeCard = memo(({ perfume, shape, selected }: Props) => {
         brand,
         OWNERSHIP_NAMES[ownership],
         rating !== undefined && counted(rating, 'star'),
-        worn,
+        fact,
         stock?.text,
       )}
       selected={selected}
@@ -74,7 +67,7 @@ export const PerfumeCard = memo(({ perfume, shape, selected }: Props) => {
             <Icon name="star" size={13} color="accent" />
           )}
           <Text variant="caption" color="muted">
-            {dotted(rating?.toString(), worn)}
+            {dotted(rating?.toString(), fact)}
           </Text>
         </Row>
         {shape !== 'row' && (

@@ -60,7 +60,7 @@ export function PerfumeList() {
         <EmptyState
           icon="magnify"
           title="No matches"
-          message="Nothing in your library fits this search and these filters."
+          message="Nothing in your library fits. Search looks in names, brands, perfumers and notes."
         >
           <Button
             look="tonal"
