@@ -9,10 +9,10 @@ import { SAMPLE_SHELF } from './sampleShelf';
 import { list, SCENES } from './words';
 
 const SUBJECTS = list(
-  'Cedar, Fig, Iris, Ambre, Rose, Thé, Neroli, Vétiver, Oud, Linen, Moss, Plum, Saffron, Violet, Juniper, Quince, Hay, Daphne, Yuzu, Birch',
+  'Ambre, Fig, Iris, Cedar, Rose, Thé, Neroli, Vétiver, Oud, Linen, Moss, Plum, Saffron, Violet, Juniper, Quince, Hay, Daphne, Yuzu, Birch',
 );
 const MOODS = list(
-  "Dusk, Noon, Papier, Lent, Fumé, Harbour, Letter, Nocturne, d'Été, Veil, Orchard, Ember, Rain, Atlas, Sonnet, Window, Parade",
+  "Atlas, Noon, Papier, Lent, Fumé, Harbour, Letter, Nocturne, d'Été, Veil, Orchard, Ember, Rain, Dusk, Sonnet, Window, Parade",
 );
 const HOUSES = list('Maison, Atelier, Parfums, Officina, Casa, House of');
 const PLACES = list(
