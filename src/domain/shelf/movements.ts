@@ -29,12 +29,13 @@ export const dayMoved = (
 ): Day | undefined =>
   movement === 'acquired' ? bottle.acquiredOn : dayGone(bottle);
 
+export const yearMoved = (movement: Movement) => (bottle: Bottle) => {
+  const day = dayMoved(movement, bottle);
+  return day ? yearOf(day) : UNDATED;
+};
+
 function byYear(movement: Movement, hasMoved: (bottle: Bottle) => boolean) {
   const movedOn = (bottle: Bottle) => dayMoved(movement, bottle);
-  const yearMoved = (bottle: Bottle) => {
-    const day = movedOn(bottle);
-    return day ? yearOf(day) : UNDATED;
-  };
   const newestFirst = (a: Bottle, b: Bottle) =>
     compareText(movedOn(b) ?? '', movedOn(a) ?? '') ||
     compareText(b.readings?.[0]?.at ?? '', a.readings?.[0]?.at ?? '') ||
@@ -46,7 +47,7 @@ function byYear(movement: Movement, hasMoved: (bottle: Bottle) => boolean) {
       regroup(
         previous,
         { removed: removed.filter(hasMoved), added: added.filter(hasMoved) },
-        yearMoved,
+        yearMoved(movement),
         newestFirst,
       ),
   );

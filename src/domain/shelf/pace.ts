@@ -4,10 +4,10 @@ import { sprayRate, spraysIn, usualSprays } from '../bottles/sprays';
 import { groupBy } from '../groupBy';
 import type { Journal } from '../journal/journal';
 import { bottlesOf, wearsOf } from '../journal/lookups';
+import { perfumeByPerfume } from '../journal/perfumeByPerfume';
 import type { Perfume } from '../records/perfume';
 import { daysSpanned } from '../time/relative';
 import { dayOf, shiftDay, type Day } from '../time/stamp';
-import { perfumeByPerfume } from './perfumeByPerfume';
 import { adjustSums, toMicrolitres } from './sums';
 
 const YEAR = 365;

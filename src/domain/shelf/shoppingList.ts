@@ -2,13 +2,13 @@ import { isLow, levelOf } from '../bottles/estimate';
 import { bottlesOnHand } from '../bottles/figures';
 import type { Journal } from '../journal/journal';
 import { bottlesOf } from '../journal/lookups';
+import { perfumeByPerfume } from '../journal/perfumeByPerfume';
 import { compareByName } from '../library/alphabet';
 import type { Bottle } from '../records/bottle';
 import { valuesOf, type Names } from '../records/names';
 import type { Perfume } from '../records/perfume';
 import { regroup, type Groups } from '../regroup';
 import { compareText } from '../text/fold';
-import { perfumeByPerfume } from './perfumeByPerfume';
 import { sectionsOf } from '../sections';
 import { isOfKind, type KindFilter } from './shelves';
 

@@ -1,12 +1,12 @@
 import { isLow, levelOf, type Level } from '../bottles/estimate';
 import { bottlesOnHand } from '../bottles/figures';
 import type { Journal } from '../journal/journal';
+import { perfumeByPerfume } from '../journal/perfumeByPerfume';
 import { compareByName } from '../library/alphabet';
 import type { Bottle } from '../records/bottle';
 import type { Names } from '../records/names';
 import type { Perfume } from '../records/perfume';
 import { regroup, type Groups } from '../regroup';
-import { perfumeByPerfume } from './perfumeByPerfume';
 import { adjustSums, toMicrolitres } from './sums';
 
 export type Standing = 'low' | 'inUse' | 'sealed';

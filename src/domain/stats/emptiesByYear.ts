@@ -1,6 +1,7 @@
 import { groupBy } from '../groupBy';
 import { kindOf, type Bottle, type BottleKind } from '../records/bottle';
-import { yearOf } from '../time/stamp';
+import { UNDATED, yearMoved } from '../shelf/movements';
+import { shelvesOf } from '../shelf/shelves';
 
 export interface EmptiesOfYear {
   /** Absent for the empties with no date. */
@@ -9,16 +10,16 @@ export interface EmptiesOfYear {
   byKind: Record<BottleKind, number>;
 }
 
-/** Newest year first, and the undated last. */
-export function emptiesByYear(empties: readonly Bottle[]): EmptiesOfYear[] {
-  const years = groupBy(empties, ({ emptiedOn }) =>
-    emptiedOn ? yearOf(emptiedOn) : undefined,
-  );
-  return [...years]
-    .map(([year, bottles]) => {
+/** A count of each shelf. It is grouped afresh, since counting needs no sorting. */
+export const emptiesByYear = (empties: readonly Bottle[]): EmptiesOfYear[] =>
+  shelvesOf(groupBy(empties, yearMoved('emptied')), 'any').map(
+    ({ key, items }) => {
       const byKind = { bottle: 0, decant: 0, sample: 0 };
-      bottles.forEach(bottle => byKind[kindOf(bottle)]++);
-      return { year, total: bottles.length, byKind };
-    })
-    .sort((a, b) => (b.year ?? 0) - (a.year ?? 0));
-}
+      items.forEach(bottle => byKind[kindOf(bottle)]++);
+      return {
+        year: key === UNDATED ? undefined : key,
+        total: items.length,
+        byKind,
+      };
+    },
+  );

@@ -1,9 +1,9 @@
 import type { Buckets } from '../journal/buckets';
 import { perfumesById } from '../journal/lookups';
+import { compareByName } from '../library/alphabet';
 import { kindOf, type Bottle } from '../records/bottle';
 import type { Perfume } from '../records/perfume';
 import { leadersOf, runningCounts } from './counts';
-import { compareNames } from './ranking';
 
 export interface Rebought {
   perfume: Perfume;
@@ -45,7 +45,7 @@ export function mostRebought(
       (a, b) =>
         b.bought - a.bought ||
         b.emptied - a.emptied ||
-        compareNames(a.perfume, b.perfume),
+        compareByName(a.perfume, b.perfume),
     )
     .slice(0, LENGTH);
 }

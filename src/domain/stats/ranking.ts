@@ -2,9 +2,9 @@ import { oncePer } from '../cache';
 import { groupBy } from '../groupBy';
 import type { Buckets } from '../journal/buckets';
 import { perfumesById, wearsByPerfume } from '../journal/lookups';
+import { compareByName } from '../library/alphabet';
 import type { Perfume } from '../records/perfume';
 import type { Wear } from '../records/wear';
-import { compareText, fold } from '../text/fold';
 import { instantOf } from '../time/stamp';
 import { addTo, leadersOf, sumCounts, type Counts } from './counts';
 import type { Tally } from './wearTallies';
@@ -13,9 +13,6 @@ export interface RankedPerfume {
   perfume: Perfume;
   wears: number;
 }
-
-export const compareNames = (a: Perfume, b: Perfume): number =>
-  compareText(fold(a.name), fold(b.name)) || compareText(a.id, b.id);
 
 const tiersOf = oncePer((counts: Counts) =>
   [...groupBy([...counts.keys()], id => counts.get(id) ?? 0)].sort(
@@ -64,7 +61,7 @@ export function ranking(
       (a, b) =>
         b.wears - a.wears ||
         b.lastWorn - a.lastWorn ||
-        compareNames(a.perfume, b.perfume),
+        compareByName(a.perfume, b.perfume),
     )
     .slice(0, limit);
 }

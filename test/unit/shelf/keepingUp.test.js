@@ -3,7 +3,7 @@ import { levelOf } from '../../../src/domain/bottles/estimate';
 import { isOnHand } from '../../../src/domain/bottles/onHand';
 import { editJournal } from '../../../src/domain/journal/journal';
 import { paceUpTo } from '../../../src/domain/shelf/pace';
-import { perfumeByPerfume } from '../../../src/domain/shelf/perfumeByPerfume';
+import { perfumeByPerfume } from '../../../src/domain/journal/perfumeByPerfume';
 import {
   selectInAndOut,
   selectShownShelves,

@@ -120,6 +120,17 @@ describe('the empties', () => {
     ]);
   });
 
+  it('tie in the Library’s order of names', () => {
+    const perfumes = ['No. 19', 'No. 5'].map(name => aPerfume({ name }));
+    const bottles = perfumes.flatMap(one => [anEmpty(one), aBottle(one)]);
+    const rebought = selectMostRebought(stateWith({ perfumes, bottles }));
+
+    expect(rebought.map(({ perfume }) => perfume.name)).toEqual([
+      'No. 5',
+      'No. 19',
+    ]);
+  });
+
   it('give the best cost per wear in each currency, and say what is left out', () => {
     const lives = [
       [anEmpty(cedar, { price: 90 }), 3],

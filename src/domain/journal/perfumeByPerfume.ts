@@ -1,18 +1,17 @@
 import { oncePer } from '../cache';
-import type { Buckets } from '../journal/buckets';
-import { onlyIn, type Difference } from '../journal/incremental';
-import type { Journal } from '../journal/journal';
-import { findPerfume } from '../journal/lookups';
 import type { Perfume } from '../records/perfume';
-
-type Records = Pick<Journal, 'perfumes' | 'bottles' | 'wears'>;
-
-const NO_RECORDS: Records = { perfumes: {}, bottles: {}, wears: {} };
+import { allIn, type Buckets } from './buckets';
+import { onlyIn, type Difference } from './incremental';
+import type { Journal } from './journal';
+import { findPerfume } from './lookups';
 
 const changed = <Item>(a: Buckets<Item>, b: Buckets<Item>): Item[] =>
   onlyIn(a, b).concat(onlyIn(b, a));
 
-function perfumesTouched(a: Records, b: Records): string[] {
+function perfumesTouched(a: Journal | undefined, b: Journal): string[] {
+  if (!a) {
+    return allIn(b.perfumes).map(({ id }) => id);
+  }
   const ids = new Set(changed(a.perfumes, b.perfumes).map(({ id }) => id));
   changed(a.bottles, b.bottles).forEach(bottle => ids.add(bottle.perfumeId));
   changed(a.wears, b.wears).forEach(wear => ids.add(wear.perfumeId));
@@ -29,10 +28,10 @@ export function perfumeByPerfume<Part, Value>(
   update: (previous: Value, difference: Difference<Part>) => Value,
 ): (journal: Journal) => Value {
   const parts = new Map<string, readonly Part[]>();
-  let last = { records: NO_RECORDS, value: empty };
+  let last: { journal?: Journal; value: Value } = { value: empty };
 
   return oncePer(journal => {
-    const ids = perfumesTouched(last.records, journal);
+    const ids = perfumesTouched(last.journal, journal);
     const theirParts = () => ids.flatMap(id => parts.get(id) ?? []);
 
     const removed = theirParts();
@@ -50,7 +49,7 @@ export function perfumeByPerfume<Part, Value>(
       removed.length + added.length > 0
         ? update(last.value, { removed, added })
         : last.value;
-    last = { records: journal, value };
+    last = { journal, value };
     return value;
   });
 }
