@@ -31,3 +31,9 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const LONG_NAME = 24;
+
+/** A name can be 80 characters long, which in large type would fill the screen. */
+export const titleVariantFor = (name: string): TextVariant =>
+  name.length > LONG_NAME ? 'name' : 'display';

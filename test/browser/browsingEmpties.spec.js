@@ -43,7 +43,7 @@ test('empties stand on a shelf for each year, and totals say what they left out'
   await expect(text(page, '3 empties · 80 ml · 1 unsized')).toBeVisible();
   await expect(control(page, 'Emptied: 1, 50 ml')).toBeVisible();
   await expect(
-    text(page, 'Left out for having no date: 3 acquired, 1 emptied.'),
+    text(page, 'Undated, so not counted: 3 acquired, 1 emptied.'),
   ).toBeVisible();
 });
 

@@ -243,3 +243,28 @@ test('the full history goes back month by month, with edit, delete and Undo', as
     await expect(control(page, / 1 Jan 2025/)).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
+
+test('a time of day that followed the clock follows a corrected time', async ({
+  page,
+}) => {
+  const wears = [
+    aWear(cedar, '2026-05-18T20:00:00+02:00', { timeOfDay: 'evening' }),
+  ];
+  await openApp(page, { journal: { perfumes: [cedar], wears } });
+  await tap(page, /^Cedar Dusk/, /^Options for/, 'Edit');
+  await pick(page, 'Time', '07:00');
+  await tap(page, 'Save');
+
+  await expect(text(page, '07:00 · Morning')).toBeVisible();
+});
+
+test('a perfume that the search did not find is added under that name', async ({
+  page,
+}) => {
+  await openSheet(page, { perfumes: [cedar] });
+  await tap(page, 'Other');
+  await field(page, 'Search').fill('Night Ferry');
+  await tap(page, 'New perfume', 'Add to library', 'Save');
+
+  await expect(text(page, 'Night Ferry logged')).toBeVisible();
+});

@@ -124,7 +124,7 @@ test('the collection shows before any wear is logged', async ({ page }) => {
   await expect(control(page, 'Cedar Dusk, 2 bought · 1 emptied')).toBeVisible();
   for (const name of [
     'Owned: 2',
-    'Spent: €85.50, $120 · 1 without a price',
+    'Spent: €85.50, $120, 1 without a price',
     'Average rating: 4',
     '2026: 1 bottle, 1 sample emptied',
     '1. Musk, 2 perfumes',

@@ -12,16 +12,17 @@ import { Notice } from '../ui/Notice';
 
 interface Props {
   id: string;
+  name: string;
   onAdded(perfumeId: string): void;
 }
 
 const LINES = { name: 'Name', brand: 'Brand' };
 
 /** Adds a perfume in the middle of something else. Its notes and tags can wait. */
-export function NewPerfumeSheet({ id, onAdded }: Props) {
+export function NewPerfumeSheet({ id, name, onAdded }: Props) {
   const dispatch = useAppDispatch();
   const { close } = useOverlay();
-  const form = useDraft('perfume', id, perfumeValues());
+  const form = useDraft('perfume', id, perfumeValues({ name }));
   const warning = useAppSelector(({ journal }) =>
     duplicateWarning(journal, { ...form.values, id }),
   );

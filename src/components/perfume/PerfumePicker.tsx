@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState } from 'react';
 import { searchPerfumes } from '../../domain/library/search';
 import type { LibrarySort } from '../../domain/library/sorting';
 import type { Perfume } from '../../domain/records/perfume';
@@ -6,6 +6,7 @@ import { useAppSelector } from '../../state/hooks';
 import { selectSortedPerfumes } from '../../state/selectors/library';
 import { useOverlay } from '../overlays/contexts';
 import { SearchSheet } from '../overlays/SearchSheet';
+import { Button } from '../ui/Button';
 import { MenuRow } from '../ui/MenuRow';
 import { Swatch } from './Swatch';
 
@@ -13,7 +14,8 @@ interface Props {
   title?: string;
   sort?: LibrarySort;
   only?(perfume: Perfume): boolean;
-  footer?: ReactNode;
+  /** Offers a new perfume too, named as the search is. */
+  onNew?(name: string): void;
   onPick(perfume: Perfume): void;
 }
 
@@ -22,7 +24,7 @@ export function PerfumePicker({
   title = 'Choose a perfume',
   sort = 'name',
   only,
-  footer,
+  onNew,
   onPick,
 }: Props) {
   const { close } = useOverlay();
@@ -36,7 +38,19 @@ export function PerfumePicker({
   return (
     <SearchSheet
       title={title}
-      footer={footer}
+      footer={
+        onNew && (
+          <Button
+            look="tonal"
+            icon="plus"
+            label="New perfume"
+            onPress={() => {
+              close();
+              onNew(search.trim());
+            }}
+          />
+        )
+      }
       search={search}
       onSearch={setSearch}
       matches={searchPerfumes(offered, search)}

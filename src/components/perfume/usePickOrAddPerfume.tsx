@@ -3,7 +3,6 @@ import { newId } from '../../state/fresh';
 import { useAppStore } from '../../state/hooks';
 import { selectPerfumeCount } from '../../state/selectors/records';
 import { useOpenOverlay } from '../overlays/contexts';
-import { Button } from '../ui/Button';
 import { NewPerfumeSheet } from './NewPerfumeSheet';
 import { PerfumePicker } from './PerfumePicker';
 
@@ -13,27 +12,18 @@ export function usePickOrAddPerfume(sort: LibrarySort, title?: string) {
   const open = useOpenOverlay();
 
   return (onChosen: (perfumeId: string) => void) => {
-    const add = () => open(<NewPerfumeSheet id={newId()} onAdded={onChosen} />);
+    const add = (name = '') =>
+      open(<NewPerfumeSheet id={newId()} name={name} onAdded={onChosen} />);
     if (selectPerfumeCount(store.getState()) === 0) {
       add();
       return;
     }
-    const closePicker = open(
+    open(
       <PerfumePicker
         title={title}
         sort={sort}
         onPick={perfume => onChosen(perfume.id)}
-        footer={
-          <Button
-            look="tonal"
-            icon="plus"
-            label="New perfume"
-            onPress={() => {
-              closePicker();
-              add();
-            }}
-          />
-        }
+        onNew={add}
       />,
     );
   };

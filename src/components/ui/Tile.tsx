@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { spoken } from '../../domain/text/wording';
 import type { Tone } from '../../theme/colors';
 import { shadows } from '../../theme/shadows';
 import { radius, space } from '../../theme/spacing';
@@ -29,7 +30,7 @@ export function Tile({ label, value, note, icon, tone, onPress }: Props) {
     minWidth: NARROWEST * Math.min(useFontScale(), 1.6),
   };
   const props = {
-    'aria-label': `${label}: ${value}${note ? `, ${note}` : ''}`,
+    'aria-label': spoken(`${label}: ${value}`, ...(note?.split('\n') ?? [])),
     style: [styles.tile, look],
     children: (
       <>

@@ -24,15 +24,19 @@ import { readSprays } from './typedAmounts';
 import type { FormErrors, FormState, WearValues } from './values';
 import { wearSource } from './wearSource';
 
+type KnownWear = Partial<Wear> & Pick<Wear, 'wornAt'>;
+
+// One that followed the clock goes on following it.
+const chosenTimeOfDay = ({ timeOfDay, wornAt }: KnownWear) =>
+  timeOfDay === suggestedTimeOfDay(clockTimeOf(wornAt)) ? undefined : timeOfDay;
+
 /** The form for a saved wear, or for a new one: `{ wornAt: now }`. */
-export const wearValues = (
-  wear: Partial<Wear> & Pick<Wear, 'wornAt'>,
-): WearValues => ({
+export const wearValues = (wear: KnownWear): WearValues => ({
   perfumeId: wear.perfumeId,
   bottleId: wear.bottleId,
   day: dayOf(wear.wornAt),
   time: clockTimeOf(wear.wornAt),
-  timeOfDay: wear.timeOfDay,
+  timeOfDay: chosenTimeOfDay(wear),
   scene: wear.scene ?? '',
   sprays: numberText(wear.sprays),
   note: wear.note ?? '',

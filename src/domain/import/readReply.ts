@@ -1,3 +1,4 @@
+import { BACKUP_FORMAT } from '../backup/format';
 import { isJsonObject } from '../json/parseJson';
 import { fieldsOf, type Fields } from './fieldNames';
 import { findJson } from './findJson';
@@ -24,7 +25,15 @@ function perfumesIn(value: unknown): Fields[] {
 /** Every perfume in an assistant's reply: at least one, or it throws. */
 export function readReply(reply: string, sourceText = reply): ImportDraft[] {
   checkSize(reply);
-  const perfumes = perfumesIn(findJson(reply));
+  const json = findJson(reply);
+  if (
+    json.some(value => isJsonObject(value) && value.format === BACKUP_FORMAT)
+  ) {
+    throw new ImportError(
+      'This is a Lastdrop backup. Restore it with Import backup in Settings.',
+    );
+  }
+  const perfumes = perfumesIn(json);
   if (perfumes.length === 0) {
     throw new ImportError(
       'No perfume was found. It should be JSON, such as {"name": "Cedar Dusk"}.',

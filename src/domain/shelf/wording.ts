@@ -36,13 +36,13 @@ export const describeEmpties = ({ count, ml, unsized }: Amount): string =>
 export const describeMovement = (movement: Movement, year: number): string =>
   `${MOVEMENT_NAMES[movement]}${year === UNDATED ? ', no date' : ` in ${year}`}`;
 
-/** "Left out for having no date: 3 acquired, 1 emptied." */
+/** "Undated, so not counted: 3 acquired, 1 emptied." */
 export function describeUndated(undated: InAndOut): string | undefined {
   const parts = MOVEMENTS.filter(name => undated[name].count > 0).map(
     name => `${formatNumber(undated[name].count)} ${MOVEMENT_NAMES[name]}`,
   );
   return parts.length > 0
-    ? `Left out for having no date: ${parts.join(', ').toLowerCase()}.`
+    ? `Undated, so not counted: ${parts.join(', ').toLowerCase()}.`
     : undefined;
 }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { PROMPT } from '../../../src/domain/import/prompt';
 import { readReply } from '../../../src/domain/import/readReply';
+import { aBackup, aPerfume } from '../../support/records';
 
 const cedarDusk = {
   name: 'Cedar Dusk',
@@ -139,4 +140,9 @@ describe('limits', () => {
       expect(() => readReply(text)).toThrow('20 levels');
     }
   });
+});
+
+test('a backup is sent to Settings, where its bottles and wears come too', () => {
+  const backup = JSON.stringify(aBackup({ perfumes: [aPerfume()] }));
+  expect(() => readReply(backup)).toThrow('Import backup in Settings');
 });

@@ -99,7 +99,7 @@ describe('a year’s figures', () => {
     const state = owning(...bottles).state();
 
     expect(describeUndated(selectInAndOut(state, UNDATED))).toBe(
-      'Left out for having no date: 2 acquired, 1 parted with.',
+      'Undated, so not counted: 2 acquired, 1 parted with.',
     );
     expect(selectActiveYears(state)).toEqual([2026, 2024, UNDATED]);
   });

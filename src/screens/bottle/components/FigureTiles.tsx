@@ -49,7 +49,7 @@ export function FigureTiles(facts: BottleFacts) {
       {price !== undefined && (
         <Tile
           label="Paid"
-          value={formatMoney(price, currency)}
+          value={price === 0 ? 'A gift' : formatMoney(price, currency)}
           note={perMl ? `${formatMoney(perMl, currency)} per ml` : undefined}
           icon="wallet-outline"
           tone="success"

@@ -11,6 +11,7 @@ import { yearOf, type Day } from '../../../domain/time/stamp';
 import { useAppSelector } from '../../../state/hooks';
 import { selectPlaceAmongEmpties } from '../../../state/selectors/bottles';
 import { radius, space } from '../../../theme/spacing';
+import { titleVariantFor } from '../../../theme/typography';
 import { themedStyles } from '../../../theme/useTheme';
 
 interface Props {
@@ -37,7 +38,7 @@ export function FinishSummary({ facts, emptiedOn }: Props) {
             height={104}
           />
         )}
-        <SheetTitle variant="display" align="center">
+        <SheetTitle variant={titleVariantFor(perfume.name)} align="center">
           {perfume.name} is finished
         </SheetTitle>
         {emptiedOn && (

@@ -116,4 +116,4 @@ export function LevelCard(facts: BottleFacts) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, maxWidth: '100%' } });

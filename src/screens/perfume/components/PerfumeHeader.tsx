@@ -11,10 +11,9 @@ import { counted, dotted } from '../../../domain/text/wording';
 import { useAppSelector } from '../../../state/hooks';
 import { selectWearsOf } from '../../../state/selectors/records';
 import { space } from '../../../theme/spacing';
+import { titleVariantFor } from '../../../theme/typography';
 import { PerfumeActions } from './PerfumeActions';
 import { starIcon, STARS } from './starIcon';
-
-const LONG_NAME = 24;
 
 export function PerfumeHeader({ perfume }: { perfume: Perfume }) {
   const { name, brand, concentration = 'other', rating } = perfume;
@@ -46,7 +45,7 @@ export function PerfumeHeader({ perfume }: { perfume: Perfume }) {
         <Column fill>
           <Heading
             level={1}
-            variant={name.length > LONG_NAME ? 'name' : 'display'}
+            variant={titleVariantFor(name)}
             color="onGradient"
             maxScale={1.4}
           >

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePane } from '../../../components/layout/contexts';
 import { Flow } from '../../../components/layout/Flow';
 import { useOpenInLibrary } from '../../../components/navigation/useOpenInLibrary';
 import { Row } from '../../../components/ui/Stack';
@@ -10,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectCollectionSummary } from '../../../state/selectors/collectionStats';
 import { viewChosen } from '../../../state/slices/librarySlice';
 import { allEmptiesShown } from '../../../state/slices/shelfSlice';
+import { useFontScale } from '../../../theme/useTypography';
 
 export function SummaryTiles() {
   const dispatch = useAppDispatch();
@@ -48,10 +50,12 @@ export function SummaryTiles() {
         <Tile
           label="Spent"
           value={mainSpend}
-          note={dotted(
-            ...otherSpend,
+          note={[
+            dotted(...otherSpend),
             unpriced > 0 && `${formatNumber(unpriced)} without a price`,
-          )}
+          ]
+            .filter(Boolean)
+            .join('\n')}
           icon="wallet-outline"
           tone="success"
         />
@@ -66,10 +70,16 @@ export function SummaryTiles() {
   );
 }
 
+const NARROWEST_PAIR = 248;
+
 function Pair(props: PropsWithChildren) {
-  return <Row wrap gap="md" align="stretch" style={styles.pair} {...props} />;
+  // Only a row that cannot wrap stretches its tiles to the height of the next pair.
+  const wrap = usePane().contentWidth < NARROWEST_PAIR * useFontScale();
+  return (
+    <Row wrap={wrap} gap="md" align="stretch" style={styles.pair} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({
-  pair: { flexGrow: 1, alignContent: 'stretch' },
+  pair: { flexGrow: 1 },
 });

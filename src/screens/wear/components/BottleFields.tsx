@@ -114,7 +114,7 @@ export function BottleFields({
 }
 
 const useStyles = themedStyles(colors => ({
-  source: { flexGrow: 1, flexShrink: 1 },
+  source: { flexGrow: 1, maxWidth: '100%' },
   box: {
     alignItems: 'center',
     minHeight: PICTURE_HEIGHT + 2 * space.sm,
