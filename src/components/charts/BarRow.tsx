@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spoken } from '../../domain/text/wording';
 import { radius, space, TOUCH_TARGET } from '../../theme/spacing';
+import { useFontScale } from '../../theme/useTypography';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -28,11 +29,12 @@ export function BarRow({
   onPress,
   ...bar
 }: Props) {
+  const largeText = useFontScale() > 1.5;
   const content = (
     <>
       {picture}
       <Column fill gap="xs">
-        <Row gap="sm" align="flex-end" justify="space-between">
+        <Row wrap={largeText} gap="sm" align="flex-end" justify="space-between">
           <Text>
             {label}
             {note ? (

@@ -14,6 +14,7 @@ export interface InputProps extends Omit<
   label: string;
   value: string;
   invalid?: boolean;
+  maxScale?: number;
   onChange(text: string): void;
 }
 
@@ -21,13 +22,14 @@ export interface InputProps extends Omit<
 export function Input({
   label,
   invalid,
+  maxScale,
   onChange,
   style,
   ...props
 }: InputProps) {
   const colors = useColors();
   const boxes = useBoxStyles();
-  const { fontSize } = useTypography('body');
+  const { fontSize } = useTypography('body', maxScale);
   const place = useContext(ScrollPlaceContext);
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);

@@ -15,6 +15,7 @@ export function SearchBox({ value, onChange }: Props) {
       <Input
         label="Search"
         placeholder="Search"
+        maxScale={1.5}
         value={value}
         onChange={onChange}
         autoCapitalize="none"

@@ -19,7 +19,8 @@ import {
   selectSort,
   sortChosen,
 } from '../../../state/slices/librarySlice';
-import { space } from '../../../theme/spacing';
+import { space, TOUCH_TARGET } from '../../../theme/spacing';
+import { useFontScale } from '../../../theme/useTypography';
 import { FilterSheet } from './FilterSheet';
 
 const SORTS = valuesOf(SORT_NAMES).map(value => ({
@@ -27,10 +28,15 @@ const SORTS = valuesOf(SORT_NAMES).map(value => ({
   label: SORT_NAMES[value],
 }));
 
+const THREE_BUTTONS = 3 * (TOUCH_TARGET + space.sm);
+const NARROWEST_SEARCH = 104;
+
 export function Toolbar() {
   const dispatch = useAppDispatch();
   const open = useOpenOverlay();
   const { choose } = useDialogs();
+  const { short, contentWidth } = usePane();
+  const fontScale = useFontScale();
   const search = useAppSelector(selectSearch);
   const filtersOn = countFilters(useAppSelector(selectFilters));
   const sort = useAppSelector(selectSort);
@@ -45,8 +51,27 @@ export function Toolbar() {
     dispatch(sortChosen(chosen ?? sort));
   };
 
+  const sortButton = {
+    label: 'Sort',
+    icon: 'sort',
+    onPress: chooseSort,
+  } as const;
+  const gridButton = {
+    label: grid ? 'Show as list' : 'Show as grid',
+    icon: grid ? 'format-list-bulleted' : 'view-grid-outline',
+    onPress: () => dispatch(gridToggled()),
+  } as const;
+
+  const chooseEither = async () => {
+    const items = [sortButton, gridButton].map(({ onPress, ...item }) => ({
+      ...item,
+      value: onPress,
+    }));
+    (await choose({ title: 'Arrange', items }))?.();
+  };
+
   return (
-    <Band style={usePane().short ? styles.slim : styles.toolbar}>
+    <Band style={short ? styles.slim : styles.toolbar}>
       <Row gap="sm">
         <Column fill>
           <SearchBox
@@ -60,18 +85,20 @@ export function Toolbar() {
           icon={filtersOn > 0 ? 'filter-check' : 'filter-variant'}
           onPress={() => open(<FilterSheet />)}
         />
-        <IconButton
-          look="quiet"
-          label="Sort"
-          icon="sort"
-          onPress={chooseSort}
-        />
-        <IconButton
-          look="quiet"
-          label={grid ? 'Show as list' : 'Show as grid'}
-          icon={grid ? 'format-list-bulleted' : 'view-grid-outline'}
-          onPress={() => dispatch(gridToggled())}
-        />
+        {contentWidth <
+        THREE_BUTTONS + NARROWEST_SEARCH * Math.sqrt(fontScale) ? (
+          <IconButton
+            look="quiet"
+            label="Arrange"
+            icon="tune-variant"
+            onPress={chooseEither}
+          />
+        ) : (
+          <>
+            <IconButton look="quiet" {...sortButton} />
+            <IconButton look="quiet" {...gridButton} />
+          </>
+        )}
       </Row>
     </Band>
   );
