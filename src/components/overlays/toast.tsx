@@ -30,7 +30,8 @@ interface Message {
 export const showToast = (text: string, undo?: Undo): void =>
   Toast.show({
     type: 'result',
-    props: { text, undo },
+    // The library turns its props into JSON for a log, and an Undo holds two journals.
+    props: { message: (): Message => ({ text, undo }) },
     visibilityTime: undo ? 8000 : 4000,
   });
 
@@ -42,7 +43,8 @@ export const withUndoToast = <Result,>(
 
 // The library keeps a hidden toast mounted, where its Undo could still be reached.
 const config: ToastConfig = {
-  result: ({ isVisible, props }) => isVisible && <ResultToast {...props} />,
+  result: ({ isVisible, props }) =>
+    isVisible && <ResultToast {...props.message()} />,
 };
 
 const ABOVE_TAB_BAR = 100;
