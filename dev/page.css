@@ -29,3 +29,12 @@ textarea:focus-visible {
   padding: 16px;
   font-family: Roboto, sans-serif;
 }
+
+/*
+ * The stack hides a covered screen with `display: none`, where every row of a list
+ * measures 0 and so all of them are drawn. On a phone it keeps its layout.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
