@@ -6,7 +6,7 @@ export function mergeSorted<Item>(
   added: readonly Item[],
   compare: (a: Item, b: Item) => number,
 ): Item[] {
-  if (added.length > FEW) {
+  if (added.length > Math.min(FEW, sorted.length)) {
     return sorted.concat(added).sort(compare);
   }
   const merged = sorted.slice();
