@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { BottleRow } from '../../../components/bottle/BottleRow';
 import { OwnershipBadge } from '../../../components/perfume/OwnershipBadge';
+import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Divided } from '../../../components/ui/Divided';
 import { Row } from '../../../components/ui/Stack';
@@ -9,8 +11,11 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectBottlesOf } from '../../../state/selectors/records';
 import type { Perfume } from '../../../domain/records/perfume';
 
+const SHOWN_AT_FIRST = 4;
+
 export function BottlesCard({ perfume }: { perfume: Perfume }) {
   const bottles = useAppSelector(state => selectBottlesOf(state, perfume.id));
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
 
   return (
     <Card>
@@ -24,10 +29,19 @@ export function BottlesCard({ perfume }: { perfume: Perfume }) {
         </Text>
       ) : (
         <Divided>
-          {currentFirst(bottles).map(({ id }) => (
-            <BottleRow key={id} bottleId={id} />
-          ))}
+          {currentFirst(bottles)
+            .slice(0, shown)
+            .map(({ id }) => (
+              <BottleRow key={id} bottleId={id} />
+            ))}
         </Divided>
+      )}
+      {bottles.length > shown && (
+        <Button
+          look="tonal"
+          label={`Show all ${bottles.length} bottles`}
+          onPress={() => setShown(Infinity)}
+        />
       )}
     </Card>
   );
