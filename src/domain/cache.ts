@@ -22,5 +22,5 @@ export function oncePer<Source extends object, Value>(
   compute: (source: Source) => Value,
 ): (source: Source) => Value {
   const results = new WeakMap<Source, Value>();
-  return source => cachedIn(results, source, compute);
+  return source => results.get(source) ?? cachedIn(results, source, compute);
 }

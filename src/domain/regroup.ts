@@ -20,7 +20,9 @@ export function regroup<Key, Item>(
   const groups = new Map(previous);
   const gone = new Set(removed);
   for (const key of touched) {
-    const kept = previous.get(key)?.filter(item => !gone.has(item)) ?? [];
+    const before = previous.get(key) ?? [];
+    const kept =
+      gone.size > 0 ? before.filter(item => !gone.has(item)) : before;
     const items = mergeSorted(kept, arriving.get(key) ?? [], compare);
     if (items.length > 0) {
       groups.set(key, items);

@@ -1,4 +1,5 @@
 import { groupBy } from '../groupBy';
+import { mergeSorted } from '../mergeSorted';
 
 export interface Identified {
   id: string;
@@ -35,14 +36,17 @@ export function editBuckets<Item extends Identified>(
   const next = { ...buckets };
 
   for (const key of new Set([...arriving.keys(), ...leaving.keys()])) {
-    const byId = new Map<string, Item>();
-    buckets[key]?.forEach(item => byId.set(item.id, item));
-    leaving.get(key)?.forEach(item => byId.delete(item.id));
-    arriving.get(key)?.forEach(item => byId.set(item.id, item));
+    const added = arriving.get(key) ?? [];
+    const gone = new Set(
+      added.concat(leaving.get(key) ?? []).map(({ id }) => id),
+    );
+    const kept = buckets[key]?.filter(({ id }) => !gone.has(id)) ?? [];
+    const items = compare
+      ? mergeSorted(kept, added, compare)
+      : kept.concat(added);
 
-    const items = [...byId.values()];
     if (items.length > 0) {
-      next[key] = compare ? items.sort(compare) : items;
+      next[key] = items;
     } else {
       delete next[key];
     }

@@ -14,8 +14,14 @@ export function onlyIn<Item>(
   return Object.keys(buckets)
     .filter(key => buckets[key] !== other[key])
     .flatMap(key => {
-      const shared = new Set(other[key]);
-      return buckets[key]?.filter(item => !shared.has(item)) ?? [];
+      const [own = [], theirs = []] = [buckets[key], other[key]];
+      // Nearly every change is to the end of a bucket.
+      let same = 0;
+      while (same < own.length && own[same] === theirs[same]) {
+        same++;
+      }
+      const shared = new Set(theirs.slice(same));
+      return own.slice(same).filter(item => !shared.has(item));
     });
 }
 

@@ -1,4 +1,4 @@
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays, formatISO, parseISO } from 'date-fns';
 import { compareText } from '../text/fold';
 
 /** Local time with its offset: `2026-05-12T23:30:00+02:00`. */
@@ -26,9 +26,9 @@ export const compareStamps = (a: Stamp, b: Stamp): number =>
     : instantOf(a) - instantOf(b);
 
 export const toStamp = (date: Date): Stamp =>
-  format(date, "yyyy-MM-dd'T'HH:mm:ssxxx");
+  formatISO(date).replace('Z', '+00:00');
 
-export const toDay = (date: Date): Day => format(date, 'yyyy-MM-dd');
+export const toDay = (date: Date): Day => dayOf(toStamp(date));
 
 /** In the phone's zone. Noon is the default because no clock change skips it. */
 export const toDate = (day: Day, time: ClockTime = '12:00'): Date =>
@@ -36,7 +36,7 @@ export const toDate = (day: Day, time: ClockTime = '12:00'): Date =>
 
 /** That very clock time, with the offset that the phone's zone had then. */
 export const stampAt = (day: Day, time: ClockTime): Stamp =>
-  `${day}T${time}:00${format(toDate(day, time), 'xxx')}`;
+  `${day}T${time}:00${toStamp(toDate(day, time)).slice(19)}`;
 
 export const shiftDay = (day: Day, days: number): Day =>
   toDay(addDays(toDate(day), days));

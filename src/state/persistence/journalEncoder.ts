@@ -1,3 +1,4 @@
+import { oncePer } from '../../domain/cache';
 import { SCHEMA_VERSION } from '../../domain/backup/format';
 import type { Buckets } from '../../domain/journal/buckets';
 import { COLLECTIONS } from '../../domain/journal/collections';
@@ -16,6 +17,10 @@ function partsOf(lines: readonly string[]): string[] {
   const half = Math.ceil(lines.length / 2);
   return [lines.slice(0, half), lines.slice(half)].flatMap(partsOf);
 }
+
+// The bucket of an everyday change is soon written again. A whole journal is too much to keep.
+const keptLineOf = oncePer((record: object) => JSON.stringify(record));
+const keptLinesOf = (records: readonly object[]) => records.map(keptLineOf);
 
 const changedBuckets = (before: Buckets<unknown>, after: Buckets<unknown>) =>
   before === after
@@ -43,9 +48,11 @@ export function createJournalEncoder(bucketRows: Rows) {
   return function encode(before: Journal | undefined, after: Journal): Rows {
     const rows: Rows = new Map();
     for (const name of COLLECTIONS) {
-      for (const bucket of changedBuckets(before?.[name] ?? {}, after[name])) {
+      const changed = changedBuckets(before?.[name] ?? {}, after[name]);
+      const linesOf = changed.length === 1 ? keptLinesOf : jsonLinesOf;
+      for (const bucket of changed) {
         const keyOf = (part: number) => rowKey(name, bucket, part);
-        const parts = partsOf(jsonLinesOf(after[name][bucket] ?? []));
+        const parts = partsOf(linesOf(after[name][bucket] ?? []));
         while (lengths.has(keyOf(parts.length))) {
           parts.push(REMOVED);
         }

@@ -20,7 +20,8 @@ export const saveWear =
       at,
     });
     const lastDrop =
-      form.values.lastDropOf === wear?.bottleId &&
+      wear?.bottleId !== undefined &&
+      wear.bottleId === form.values.lastDropOf &&
       wearSource(journal, form.values, saved, dayOf(at)).canBeLastDrop;
 
     if (wear && wear !== saved) {
