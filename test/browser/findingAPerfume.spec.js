@@ -111,6 +111,14 @@ test('a large library mounts only the cards near the screen', async ({
   await expect(control(page, /^Accord 0,/)).toBeVisible();
   expect(await cards(page).count()).toBeLessThan(40);
 
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(control(page, /^Accord 4999,/)).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
+
   await field(page, 'Search').fill('4999');
   await expectShown(page, perfumes.slice(-1));
 });

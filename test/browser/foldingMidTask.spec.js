@@ -184,3 +184,16 @@ test('the postures page folds, turns and splits the app without reloading it', a
   }
   await expect(field(app, 'Name')).toHaveValue('xxxxxxx');
 });
+
+test('a list in a hidden tab is where it was, after a fold that it did not see', async ({
+  page,
+}) => {
+  await openApp(page, { journal: { perfumes } });
+  await tap(page, 'Show as grid');
+  const card = await scrollToOneOf(page, control(page, /^Accord/), 4000);
+  await tap(page, 'Stats');
+  await page.setViewportSize({ width: 507, height: 690 });
+  await tap(page, 'Library');
+
+  await expect(card).toBeInViewport();
+});

@@ -2,11 +2,6 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
-import { PaneContext, useLayout } from '../../components/layout/contexts';
-import { CrashBoundary } from '../../components/layout/CrashBoundary';
 import type { TabRoutes } from '../../components/navigation/routes';
 import { CalendarScreen } from '../../screens/calendar/CalendarScreen';
 import { LibraryPlaceholder } from '../../screens/library/LibraryPlaceholder';
@@ -14,8 +9,8 @@ import { LibraryScreen } from '../../screens/library/LibraryScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { StatsScreen } from '../../screens/stats/StatsScreen';
 import { TabSwitcher } from './components/TabSwitcher';
-import { Dormant } from './Dormant';
 import { panesFor } from './panesFor';
+import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -41,15 +36,5 @@ export function JournalTabs() {
       <Tabs.Screen name="Stats" component={StatsTab} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
-  );
-}
-
-function TabScene({ children }: PropsWithChildren) {
-  return (
-    <Dormant when={!useIsFocused()} style={StyleSheet.absoluteFill}>
-      <PaneContext value={useLayout().tabs}>
-        <CrashBoundary>{children}</CrashBoundary>
-      </PaneContext>
-    </Dormant>
   );
 }
