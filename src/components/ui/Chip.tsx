@@ -2,6 +2,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '../../theme/spacing';
 import { useButtonLook, type ButtonLook } from './buttonLooks';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -9,21 +10,24 @@ interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   look?: ButtonLook;
   icon?: IconName;
+  onPress(): void;
 }
 
-export function Chip({ label, look = 'quiet', icon, ...props }: Props) {
-  const { ground, ink } = useButtonLook(look);
-  return (
-    <Touchable aria-label={label} style={styles.target} {...props}>
-      <View style={[styles.pill, ground]}>
-        <Text variant="detail" color={ink}>
-          {label}
-        </Text>
-        {icon && <Icon name={icon} size={16} color={ink} />}
-      </View>
-    </Touchable>
-  );
-}
+export const Chip = memoControl(
+  ({ label, look = 'quiet', icon, ...props }: Props) => {
+    const { ground, ink } = useButtonLook(look);
+    return (
+      <Touchable aria-label={label} style={styles.target} {...props}>
+        <View style={[styles.pill, ground]}>
+          <Text variant="detail" color={ink}>
+            {label}
+          </Text>
+          {icon && <Icon name={icon} size={16} color={ink} />}
+        </View>
+      </Touchable>
+    );
+  },
+);
 
 export function ChipRow(props: Omit<ViewProps, 'style'>) {
   return <View style={styles.row} {...props} />;

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radius, TOUCH_TARGET } from '../../theme/spacing';
 import { useButtonLook, type ButtonLook } from './buttonLooks';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memoControl';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -12,25 +13,21 @@ interface Props {
   onPress(): void;
 }
 
-export function IconButton({
-  label,
-  icon,
-  look = 'plain',
-  disabled,
-  onPress,
-}: Props) {
-  const { ground, ink } = useButtonLook(look);
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.button, ground]}
-    >
-      <Icon name={icon} color={ink} />
-    </Touchable>
-  );
-}
+export const IconButton = memoControl(
+  ({ label, icon, look = 'plain', disabled, onPress }: Props) => {
+    const { ground, ink } = useButtonLook(look);
+    return (
+      <Touchable
+        aria-label={label}
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.button, ground]}
+      >
+        <Icon name={icon} color={ink} />
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   button: {
