@@ -122,3 +122,19 @@ test('a large library mounts only the cards near the screen', async ({
   await field(page, 'Search').fill('4999');
   await expectShown(page, perfumes.slice(-1));
 });
+
+test('a perfume with many bottles shows the open one first, and the rest on request', async ({
+  page,
+}) => {
+  const bottles = Array.from({ length: 6 }, () =>
+    aBottle(cedar, { status: 'empty', remainingPct: 0 }),
+  );
+  bottles.push(aBottle(cedar, { status: 'in_use', remainingPct: 40 }));
+  await openApp(page, { journal: { perfumes: [cedar], bottles } });
+  await tap(page, /^Cedar Dusk/);
+  await expect(control(page, /^40% left/)).toBeVisible();
+  await expect(control(page, /^Emptied/)).toHaveCount(3);
+
+  await tap(page, 'Show all 7 bottles');
+  await expect(control(page, /^Emptied/)).toHaveCount(6);
+});

@@ -123,3 +123,16 @@ test('Delete all data waits for DELETE, and then leaves no row', async ({
   await expect(text(page, 'All data deleted')).toBeVisible();
   expect(await storage.rows()).toEqual({});
 });
+
+test('a second browser tab takes the journal over from the first', async ({
+  page,
+  context,
+}) => {
+  await openApp(page, { sample: true });
+  const second = await context.newPage();
+  await second.goto('/?sample');
+
+  await expect(heading(second, 'Library')).toBeVisible();
+  await expect(text(page, 'open in another tab')).toBeVisible();
+  await expect(page.getByRole('button')).toHaveCount(0);
+});

@@ -161,3 +161,48 @@ test('with motion allowed, a pane slides in and comes to rest on the centre line
   await tap(page, /^Cedar Dusk/);
   await expectEdge(control(page, 'Close'), 'left').toBe(UNFOLDED.width / 2 + 4);
 });
+
+test('typing in a form draws no row of the list beside it', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.swatchesDrawn = 0;
+    window.adjustServices = ({ Gradient }) => ({
+      Gradient(props) {
+        window.swatchesDrawn += props.colors.length === 2 ? 1 : 0;
+        return Gradient(props);
+      },
+    });
+  });
+  await page.reload();
+  await tap(page, /^Cedar Dusk/, 'Edit');
+  await field(page, 'Name').fill('Cedar');
+  const drawn = () => page.evaluate(() => window.swatchesDrawn);
+  const before = await drawn();
+  await field(page, 'Name').pressSequentially(' Dawn');
+
+  expect(before).toBeGreaterThan(5);
+  expect(await drawn()).toBe(before);
+});
+
+test('an imported perfume is the one that the list then marks', async ({
+  page,
+}) => {
+  await tap(page, /^Cedar Dusk/, 'Import', 'Paste JSON');
+  await field(page, 'JSON').fill('{"name": "Alder Smoke"}');
+  await tap(page, 'Preview', 'Continue', 'Save');
+
+  await expect(control(page, /^Alder Smoke/)).toHaveAttribute(
+    'aria-current',
+    'true',
+  );
+});
+
+test('a very narrow list keeps its sort and its grid under one button', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 667, height: 375 });
+  await tap(page, 'Arrange', 'Sort', 'Wear count');
+
+  await expect(control(page, /^Cedar Dusk.* wears/)).toBeInViewport();
+});

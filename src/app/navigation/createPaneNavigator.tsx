@@ -7,7 +7,7 @@ import {
   type StackNavigationState,
   type TypedNavigator,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../components/layout/contexts';
 import {
@@ -45,11 +45,17 @@ function PaneNavigator({ placeholder, ...options }: Props) {
   const place = layout.tabs.split?.direction ?? 'single';
   const split = place !== 'single';
   const alone = state.index === 0;
+  const selection = useMemo(
+    () =>
+      state.routes.reduce(
+        (open, { params }) => ({ ...open, ...params }),
+        NO_SELECTION,
+      ),
+    [state.routes],
+  );
 
   return render(
-    <SelectionContext
-      value={(split && state.routes[1]?.params) || NO_SELECTION}
-    >
+    <SelectionContext value={split ? selection : NO_SELECTION}>
       <View style={styles.panes}>
         {state.routes.map((route, index) => {
           const isList = index === 0;

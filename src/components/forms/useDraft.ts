@@ -51,7 +51,7 @@ export function useDraft<Kind extends DraftKind>(
   const dispatch = useAppDispatch();
   const { confirm } = useDialogs();
   const [refusals, setRefusals] = useState(0);
-  const closed = useRef(false);
+  const saved = useRef(false);
 
   const untouched: DraftOf<Kind> = {
     kind,
@@ -67,12 +67,9 @@ export function useDraft<Kind extends DraftKind>(
   const latest = () =>
     dispatch((_, getState) => selectDraft(getState(), untouched)) ?? untouched;
   const keep = (draft: DraftOf<Kind>) =>
-    closed.current || dispatch(draftChanged(draft as Draft));
+    saved.current || dispatch(draftChanged(draft as Draft));
   const isUnsaved = () => changedFields(latest()).length > 0;
-  const close = () => {
-    closed.current = true;
-    dispatch(draftClosed({ kind, id }));
-  };
+  const close = () => dispatch(draftClosed({ kind, id }));
 
   return {
     values,
@@ -94,7 +91,7 @@ export function useDraft<Kind extends DraftKind>(
     },
 
     submit(save) {
-      if (closed.current) {
+      if (saved.current) {
         return false;
       }
       const draft = latest();
@@ -103,6 +100,7 @@ export function useDraft<Kind extends DraftKind>(
         keep({ ...draft, errors: refused });
         setRefusals(count => count + 1);
       } else {
+        saved.current = true;
         close();
       }
       return !refused;
