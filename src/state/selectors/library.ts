@@ -3,11 +3,7 @@ import { cardFact } from '../../domain/library/cardFact';
 import { filterPerfumes } from '../../domain/library/filters';
 import { searchPerfumes } from '../../domain/library/search';
 import { sortedPerfumes, type LibrarySort } from '../../domain/library/sorting';
-import {
-  selectFilters,
-  selectSearch,
-  selectSort,
-} from '../slices/librarySlice';
+import { selectFilters, selectSort } from '../slices/librarySlice';
 import { selectToday } from '../slices/todaySlice';
 import type { RootState } from '../store';
 
@@ -26,7 +22,7 @@ const selectFilteredPerfumes = createSelector(
 );
 
 export const selectShownPerfumes = createSelector(
-  [selectFilteredPerfumes, selectSearch],
+  [selectFilteredPerfumes, (_: RootState, search: string) => search],
   searchPerfumes,
   // The default would keep a list for everything that was ever typed.
   { memoize: lruMemoize },

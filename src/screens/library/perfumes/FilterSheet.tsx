@@ -20,13 +20,16 @@ import { selectLabelsInUse } from '../../../state/selectors/suggestions';
 import {
   filtersChanged,
   selectFilters,
+  selectSearch,
 } from '../../../state/slices/librarySlice';
 
 export function FilterSheet() {
   const dispatch = useAppDispatch();
   const { close } = useOverlay();
   const filters = useAppSelector(selectFilters);
-  const shown = useAppSelector(selectShownPerfumes).length;
+  const shown = useAppSelector(
+    state => selectShownPerfumes(state, selectSearch(state)).length,
+  );
   const inUse = {
     scentTypes: useAppSelector(state => selectLabelsInUse(state, 'scentTypes')),
     scenes: useAppSelector(state => selectLabelsInUse(state, 'scenes')),

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { usePane } from '../../../components/layout/contexts';
 import { Grid } from '../../../components/layout/Grid';
 import { useSelection } from '../../../components/navigation/selection';
@@ -23,14 +23,12 @@ const NARROWEST_ROW = 304;
 
 export function PerfumeList() {
   const dispatch = useAppDispatch();
-  const perfumes = useAppSelector(selectShownPerfumes);
+  // The typed letter is painted first, and the next one interrupts the rows.
+  const search = useDeferredValue(useAppSelector(selectSearch));
+  const perfumes = useAppSelector(state => selectShownPerfumes(state, search));
   const sections = useMemo(() => [{ key: 'all', items: perfumes }], [perfumes]);
   const query = useAppSelector(state =>
-    JSON.stringify([
-      selectSearch(state),
-      selectFilters(state),
-      selectSort(state),
-    ]),
+    JSON.stringify([search, selectFilters(state), selectSort(state)]),
   );
   const grid = useAppSelector(selectGrid);
   const { perfumeId } = useSelection();
