@@ -16,8 +16,8 @@ import { createStore } from '../state/store';
 import { OpenJournal } from './OpenJournal';
 import { JournalGate } from './providers/JournalGate';
 import { LayoutProvider } from './providers/LayoutProvider';
-import { ThemeProvider } from './providers/ThemeProvider';
 import { NavigationProvider } from './providers/NavigationProvider';
+import { ThemeProvider } from './providers/ThemeProvider';
 
 export function App({ services }: { services: Services }) {
   const [store] = useState(() => createStore(services));
