@@ -1,22 +1,20 @@
 import { perfumeValues } from '../../domain/forms/perfumeForm';
 import { duplicateWarning } from '../../domain/perfumes/warnings';
-import { OWNERSHIP_NAMES, valuesOf } from '../../domain/records/names';
+import { OWNERSHIP_NAMES } from '../../domain/records/names';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { savePerfume } from '../../state/thunks/perfumes';
 import { ChoiceChips } from '../forms/ChoiceChips';
 import { FormSheet } from '../forms/FormSheet';
-import { TextField } from '../forms/TextField';
 import { useDraft } from '../forms/useDraft';
 import { useOverlay } from '../overlays/contexts';
 import { Notice } from '../ui/Notice';
+import { NameField } from './NameField';
 
 interface Props {
   id: string;
   name: string;
   onAdded(perfumeId: string): void;
 }
-
-const LINES = { name: 'Name', brand: 'Brand' };
 
 /** Adds a perfume in the middle of something else. Its notes and tags can wait. */
 export function NewPerfumeSheet({ id, name, onAdded }: Props) {
@@ -41,17 +39,8 @@ export function NewPerfumeSheet({ id, name, onAdded }: Props) {
       saveLabel="Add to library"
       onSave={add}
     >
-      {valuesOf(LINES).map(field => (
-        <TextField
-          key={field}
-          label={LINES[field]}
-          autoCapitalize="words"
-          autoCorrect={false}
-          value={form.values[field]}
-          error={form.errors[field]}
-          onChange={text => form.change({ [field]: text })}
-        />
-      ))}
+      <NameField field="name" {...form} />
+      <NameField field="brand" {...form} />
       {warning ? <Notice tone="warning" message={warning} /> : null}
       <ChoiceChips
         label="Ownership"

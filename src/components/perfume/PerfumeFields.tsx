@@ -10,11 +10,11 @@ import { NOTE_LAYERS } from '../../domain/records/perfume';
 import { ChipInput } from '../forms/ChipInput';
 import { ChoiceChips, MultiChips } from '../forms/ChoiceChips';
 import { Suggestions } from '../forms/Suggestions';
-import { TextField } from '../forms/TextField';
 import type { FormFields } from '../forms/useDraft';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Column } from '../ui/Stack';
+import { NameField } from './NameField';
 
 // The facts of a perfume, as the editor and an import's preview both show them.
 
@@ -26,17 +26,15 @@ export function IdentityFields({
 }: FormFields<PerfumeValues> & { warning?: string }) {
   const [typingIn, setTypingIn] = useState<string>();
 
-  const line = (field: 'name' | 'brand' | 'perfumer', label: string) => (
+  const line = (field: 'name' | 'brand' | 'perfumer') => (
     <Column gap="xs">
-      <TextField
-        label={label}
-        value={values[field]}
-        error={errors[field]}
-        autoCapitalize="words"
-        autoCorrect={false}
-        onChange={text => {
+      <NameField
+        field={field}
+        values={values}
+        errors={errors}
+        change={patch => {
           setTypingIn(field);
-          change({ [field]: text });
+          change(patch);
         }}
       />
       {field !== 'name' && field === typingIn && (
@@ -52,10 +50,10 @@ export function IdentityFields({
 
   return (
     <Card>
-      {line('name', 'Name')}
-      {line('brand', 'Brand')}
+      {line('name')}
+      {line('brand')}
       {warning && <Notice tone="warning" message={warning} />}
-      {line('perfumer', 'Perfumer')}
+      {line('perfumer')}
       <ChoiceChips
         label="Concentration"
         options={CONCENTRATION_NAMES}

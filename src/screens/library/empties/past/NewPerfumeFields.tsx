@@ -1,6 +1,6 @@
 import { ChoiceChips } from '../../../../components/forms/ChoiceChips';
-import { TextField } from '../../../../components/forms/TextField';
 import type { FormFields } from '../../../../components/forms/useDraft';
+import { NameField } from '../../../../components/perfume/NameField';
 import { Chip, ChipRow } from '../../../../components/ui/Chip';
 import { Notice } from '../../../../components/ui/Notice';
 import { Column } from '../../../../components/ui/Stack';
@@ -25,23 +25,12 @@ export function NewPerfumeFields({
     state => isNamed && duplicateWarning(state.journal, { ...values, id: '' }),
   );
 
-  const properName = (field: 'name' | 'brand') =>
-    ({
-      value: values[field],
-      error: errors[field],
-      autoCapitalize: 'words',
-      autoCorrect: false,
-      onChange: (text: string) => change({ [field]: text }),
-    }) as const;
+  const form = { values, errors, change };
 
   return (
     <>
       <Column>
-        <TextField
-          label="Name"
-          placeholder={placeholder}
-          {...properName('name')}
-        />
+        <NameField field="name" placeholder={placeholder} {...form} />
         <ChipRow>
           {alike.map(({ id, name, brand }) => (
             <Chip
@@ -55,7 +44,7 @@ export function NewPerfumeFields({
       </Column>
       {isNamed && (
         <>
-          <TextField label="Brand" {...properName('brand')} />
+          <NameField field="brand" {...form} />
           {warning && <Notice tone="warning" message={warning} />}
           <ChoiceChips
             label="Do you own it now?"
