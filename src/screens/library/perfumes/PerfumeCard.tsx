@@ -14,6 +14,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectStock } from '../../../state/selectors/bottles';
 import { selectCardFact } from '../../../state/selectors/library';
 import { space } from '../../../theme/spacing';
+import { NameAndBrand } from '../NameAndBrand';
 
 export type CardShape = 'row' | 'narrowRow' | 'tile';
 
@@ -56,12 +57,7 @@ export const PerfumeCard = memo(({ perfume, shape, selected }: Props) => {
     >
       <Swatch perfume={perfume} size={shape === 'tile' ? 64 : 52} />
       <Column fill={shape !== 'tile'}>
-        <Text variant="name">{name}</Text>
-        {brand ? (
-          <Text variant="detail" color="muted">
-            {brand}
-          </Text>
-        ) : null}
+        <NameAndBrand perfume={perfume} />
         <Row gap="xs">
           {rating !== undefined && (
             <Icon name="star" size={13} color="accent" />

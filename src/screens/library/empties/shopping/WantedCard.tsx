@@ -16,6 +16,7 @@ import { newId, now } from '../../../../state/fresh';
 import { useAppSelector } from '../../../../state/hooks';
 import { selectStock } from '../../../../state/selectors/bottles';
 import { space, TOUCH_TARGET } from '../../../../theme/spacing';
+import { NameAndBrand } from '../../NameAndBrand';
 
 interface Props {
   perfume: Perfume;
@@ -49,12 +50,7 @@ export const WantedCard = memo(({ perfume, bottle, selected }: Props) => {
       >
         <Swatch perfume={perfume} size={52} />
         <Column fill>
-          <Text variant="name">{name}</Text>
-          {brand ? (
-            <Text variant="detail" color="muted">
-              {brand}
-            </Text>
-          ) : null}
+          <NameAndBrand perfume={perfume} />
           <Text variant="caption" color="muted">
             {lastTime}
           </Text>
